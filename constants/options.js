@@ -1,0 +1,9 @@
+export const SENSITIVITIES = ["low", "normal", "high"];
+
+export const COUNT_WARNINGS = [
+  "highClickRate",
+  "highNoiseLevel",
+  "lowSignalLevel",
+  "interrupted",
+  "syncConflict",
+];
