@@ -50,7 +50,11 @@ export function createAudioFrameSource() {
 
   async function stop() {
     activeCapture = null;
-    await nativeModule.stop();
+    try {
+      await nativeModule.stop();
+    } catch {
+      // The call fails only while the module is being destroyed, which releases the microphone too.
+    }
   }
 
   /** Capture has already stopped when `listener` is called. Returns the unsubscribe function. */

@@ -1,11 +1,11 @@
-const FRAME_SAMPLE_COUNT = 1024;
+import { FRAME_LENGTH } from "../detector/config";
 
 /**
  * Returns a function that takes float32 samples as a Uint8Array of any length and alignment, and calls `onFrame`
  * for each complete frame. Every frame reuses one `samples` array.
  */
 export function createFrameSplitter(onFrame) {
-  const samples = new Float32Array(FRAME_SAMPLE_COUNT);
+  const samples = new Float32Array(FRAME_LENGTH);
   const frameBytes = new Uint8Array(samples.buffer);
   let frameOffset = 0;
 
