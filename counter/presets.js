@@ -25,10 +25,11 @@ export function removePreset(presets, id) {
   return renumberPresets(presets.filter((preset) => preset.id !== id));
 }
 
-export function reorderPresets(presets, fromIndex, toIndex) {
+export function reorderPresets(presets, id, offset) {
+  const fromIndex = presets.findIndex((preset) => preset.id === id);
   const reordered = [...presets];
   const [movedPreset] = reordered.splice(fromIndex, 1);
-  reordered.splice(toIndex, 0, movedPreset);
+  reordered.splice(fromIndex + offset, 0, movedPreset);
   return renumberPresets(reordered);
 }
 
