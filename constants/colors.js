@@ -11,9 +11,12 @@ export const COLORS = {
   success: "#69db7c",
   warning: "#ffc94d",
   danger: "#ffa8a8",
+  placeholder: "#8db4bb",
   outline: "#5f909a",
+  warningOutline: "#ffc94d73",
   divider: "#b5d9df24",
   pill: "#04262d59",
+  ringTick: "#3b6870",
   ringFace: "#04262d80",
   scrim: "#010d10bf",
 };

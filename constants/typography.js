@@ -10,6 +10,7 @@ export const FONT_SIZES = {
   body: 17,
   heading: 22,
   title: 32,
+  display: 56,
 };
 
 export const MAX_FONT_SCALE = 2;

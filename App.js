@@ -1,0 +1,48 @@
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { I18nextProvider } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { DirectionProvider } from "./components/App/DirectionProvider";
+import { ErrorFallback } from "./components/App/ErrorFallback";
+import { UnreadableDataDialog } from "./components/App/UnreadableDataDialog";
+import { RuntimeContext } from "./context/RuntimeContext";
+import { useStartup } from "./hooks/shared/useStartup";
+import { RootStack } from "./screens/RootStack";
+import { createRuntime } from "./store/runtime";
+
+function AppContent() {
+  const isLoaded = useStartup();
+  if (!isLoaded) return null;
+  return (
+    <>
+      <RootStack />
+      <UnreadableDataDialog />
+    </>
+  );
+}
+
+export function App({ services }) {
+  const [runtime] = useState(() => createRuntime(services));
+  return (
+    <RuntimeContext value={runtime}>
+      <I18nextProvider i18n={runtime.i18n}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <DirectionProvider>
+              <StatusBar style="light" />
+              <ErrorBoundary
+                FallbackComponent={ErrorFallback}
+                onError={services.splashScreen.hide}
+              >
+                <AppContent />
+              </ErrorBoundary>
+            </DirectionProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </RuntimeContext>
+  );
+}

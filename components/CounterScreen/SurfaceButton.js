@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native";
+
+import { COLORS } from "../../constants/colors";
+import { RADII } from "../../constants/radius";
+import { SPACING } from "../../constants/spacing";
+import { Touchable } from "../../ui/Touchable";
+
+export function SurfaceButton({ style, ...props }) {
+  return <Touchable style={[styles.button, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.md,
+    backgroundColor: COLORS.surface,
+  },
+});

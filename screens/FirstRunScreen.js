@@ -1,0 +1,5 @@
+import { FirstRunNotice } from "../components/NoticeScreen/Notice";
+
+export function FirstRunScreen() {
+  return <FirstRunNotice />;
+}

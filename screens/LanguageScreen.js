@@ -1,0 +1,5 @@
+import { Language } from "../components/LanguageScreen/Language";
+
+export function LanguageScreen() {
+  return <Language />;
+}

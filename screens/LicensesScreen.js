@@ -1,0 +1,5 @@
+import { Licenses } from "../components/LicensesScreen/Licenses";
+
+export function LicensesScreen() {
+  return <Licenses />;
+}

@@ -1,0 +1,5 @@
+import { MicrophoneTest } from "../components/MicrophoneTestScreen/MicrophoneTest";
+
+export function MicrophoneTestScreen() {
+  return <MicrophoneTest />;
+}

@@ -1,0 +1,5 @@
+import { Notice } from "../components/NoticeScreen/Notice";
+
+export function NoticeScreen() {
+  return <Notice />;
+}

@@ -1,0 +1,5 @@
+import { Settings } from "../components/SettingsScreen/Settings";
+
+export function SettingsScreen({ navigation }) {
+  return <Settings onNavigate={navigation.navigate} />;
+}

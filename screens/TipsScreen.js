@@ -1,0 +1,5 @@
+import { Tips } from "../components/TipsScreen/Tips";
+
+export function TipsScreen() {
+  return <Tips />;
+}

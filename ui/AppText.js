@@ -1,0 +1,42 @@
+import { useContext } from "react";
+import { StyleSheet, Text } from "react-native";
+
+import { COLORS } from "../constants/colors";
+import {
+  FONT_FAMILIES,
+  FONT_SIZES,
+  MAX_FONT_SCALE,
+} from "../constants/typography";
+import { DirectionContext } from "../context/DirectionContext";
+
+export function AppText({
+  size = "body",
+  weight = "regular",
+  color = COLORS.text,
+  isCentered = false,
+  style,
+  ...props
+}) {
+  const writingDirection = useContext(DirectionContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles[size],
+        isCentered && styles.centered,
+        { color, fontFamily: FONT_FAMILIES[weight], writingDirection },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { fontSize: FONT_SIZES.caption, lineHeight: 18 },
+  label: { fontSize: FONT_SIZES.label, lineHeight: 20 },
+  body: { fontSize: FONT_SIZES.body, lineHeight: 24 },
+  heading: { fontSize: FONT_SIZES.heading, lineHeight: 28 },
+  title: { fontSize: FONT_SIZES.title, lineHeight: 40 },
+  centered: { textAlign: "center" },
+});

@@ -1,0 +1,73 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { COLORS } from "../constants/colors";
+import { MAX_CONTENT_WIDTH, SPACING } from "../constants/spacing";
+
+/** A column that is centred on tablets. */
+export function Column({ style, ...props }) {
+  return <View style={[styles.column, style]} {...props} />;
+}
+
+/** Keeps its children inside the safe area. A screen without a header has the gradient. */
+export function ScreenFrame({ hasHeader = true, children }) {
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: hasHeader ? 0 : insets.top,
+    paddingBottom: insets.bottom,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
+  return (
+    <View style={[styles.frame, safeAreaStyle]}>
+      {!hasHeader && (
+        <LinearGradient
+          colors={[COLORS.backgroundTop, COLORS.background]}
+          locations={[0, 0.55]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** A scrolling column, with an optional `footer` that stays in view. */
+export function Screen({
+  hasHeader,
+  footer,
+  scrollRef,
+  onLayout,
+  style,
+  children,
+}) {
+  return (
+    <ScreenFrame hasHeader={hasHeader}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        onLayout={onLayout}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <Column style={[styles.content, style]}>{children}</Column>
+      </Animated.ScrollView>
+      {footer && <Column style={styles.footer}>{footer}</Column>}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: COLORS.background },
+  column: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+  },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+});
