@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>PenTally</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <aside id="controls">
+      <h2>Preview controls</h2>
+    </aside>
+  </body>
+</html>

@@ -1,0 +1,8 @@
+class SampleForwarder extends AudioWorkletProcessor {
+  process([[samples]]) {
+    if (samples) this.port.postMessage(samples);
+    return true;
+  }
+}
+
+registerProcessor("sample-forwarder", SampleForwarder);
