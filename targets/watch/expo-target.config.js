@@ -1,5 +1,7 @@
 const APP_GROUPS = "com.apple.security.application-groups";
 
+// This directory must not hold a privacy manifest. React Native's `pod install` hook adds the phone app's manifest to
+// every application target, and Xcode rejects a second file of the same name.
 module.exports = (config) => ({
   type: "watch",
   name: "PenTallyWatch",
