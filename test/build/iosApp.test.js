@@ -17,6 +17,22 @@ test("has no background mode", () => {
   expect(readPlist("Info.plist")).not.toHaveProperty("UIBackgroundModes");
 });
 
+// An app built with the iOS 27 SDK does not launch without it.
+test("adopts the scene life cycle", () => {
+  const { UISceneConfigurations } =
+    readPlist("Info.plist").UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({
+      UISceneDelegateClassName: "EXExpoAppSceneDelegate",
+    }),
+  ]);
+});
+
+test("leaves starting React Native to the scene delegate", () => {
+  expect(readAppFile("AppDelegate.swift")).not.toContain("startReactNative");
+});
+
 test("excludes its storage from backups", () => {
   expect(readPlist("Info.plist").RCTAsyncStorageExcludeFromBackup).toBe(true);
 });
