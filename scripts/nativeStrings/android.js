@@ -1,3 +1,5 @@
+import { getText } from "./getText";
+
 const SOURCE_DIRECTORY = "modules/shared-store/android/src/main";
 const KOTLIN_PATH = `${SOURCE_DIRECTORY}/java/com/pentally/sharedstore/core/WidgetStrings.kt`;
 const NOTICE = "Generated from i18n/locales by `npm run generate:strings`.";
@@ -19,14 +21,6 @@ const WIDGET_KEYS = [
 const PREVIEW_COUNT = 3;
 const PREVIEW_TARGET = 10;
 
-function getString(locales, language, key) {
-  const text = locales[language].companion?.[key];
-  if (typeof text !== "string") {
-    throw new Error(`companion.${key} is missing from ${language}.json`);
-  }
-  return text;
-}
-
 function quoteKotlinString(text) {
   return JSON.stringify(text).replaceAll("$", "\\$");
 }
@@ -41,7 +35,7 @@ function renderKotlinTable(locales) {
   const lines = Object.keys(locales).flatMap((language) => [
     `  "${language}" to mapOf(`,
     ...WIDGET_KEYS.map((key) => {
-      const text = getString(locales, language, key);
+      const text = getText(locales, language, `companion.${key}`);
       return `    "${key}" to ${quoteKotlinString(text)},`;
     }),
     "  ),",
@@ -62,13 +56,18 @@ function renderResources(locales, language) {
   const { format } = new Intl.NumberFormat(language, {
     numberingSystem: language === "ar" ? "arab" : "latn",
   });
+  const remainingText = getText(locales, language, "companion.remaining");
   const strings = {
-    widget_name: getString(locales, language, "widgetName"),
-    widget_description: getString(locales, language, "widgetDescription"),
-    widget_open_app: getString(locales, language, "openApp"),
+    widget_name: getText(locales, language, "companion.widgetName"),
+    widget_description: getText(
+      locales,
+      language,
+      "companion.widgetDescription",
+    ),
+    widget_open_app: getText(locales, language, "companion.openApp"),
     widget_preview_count: format(PREVIEW_COUNT),
     widget_preview_target: `/ ${format(PREVIEW_TARGET)}`,
-    widget_preview_status: getString(locales, language, "remaining").replace(
+    widget_preview_status: remainingText.replace(
       "{{remainingCount}}",
       format(PREVIEW_TARGET - PREVIEW_COUNT),
     ),

@@ -1,7 +1,12 @@
 import { renderAndroidFiles } from "./android";
-import { renderAppleFiles } from "./apple";
+import { renderStringCatalogs } from "./stringCatalogs";
+import { renderSwiftFiles } from "./swift";
 
 /** Returns `{ [repositoryRelativePath]: content }` for every generated file. */
 export function renderNativeFiles(locales) {
-  return { ...renderAndroidFiles(locales), ...renderAppleFiles(locales) };
+  return {
+    ...renderAndroidFiles(locales),
+    ...renderSwiftFiles(locales),
+    ...renderStringCatalogs(locales),
+  };
 }

@@ -2,6 +2,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { COUNTER_URL } from "../../constants/appInfo";
 import { COLORS } from "../../constants/colors";
 import { listSourceFiles } from "../../scripts/native/listSourceFiles";
 import { readXml } from "./support/readXml";
@@ -60,6 +61,10 @@ test("the layouts use only views that RemoteViews supports", () => {
   const tags = findInFiles("res/layout/*.xml", /<([\w.]+)/g);
 
   expect(tags.filter((tag) => !REMOTE_VIEWS_TAGS.includes(tag))).toEqual([]);
+});
+
+test("a tap opens the URL that the app handles", () => {
+  expect(findInFiles("*.kt", /COUNTER_URL = "(.+)"/g)).toEqual([COUNTER_URL]);
 });
 
 test("the colours equal the app's design tokens", async () => {

@@ -3,8 +3,10 @@ import plist from "@expo/plist";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { COUNTER_URL } from "../../constants/appInfo";
 import { COLORS } from "../../constants/colors";
 import englishLocale from "../../i18n/locales/en.json";
+import { readLocales } from "../../scripts/nativeStrings/readLocales";
 
 const PHONE_APP = "PenTally";
 const WIDGET = "PenTallyWidget";
@@ -18,8 +20,9 @@ const ALL_TARGETS = [PHONE_APP, ...COMPANIONS];
 const PLUGINS_DIRECTORY = 13;
 const PRODUCTS_DIRECTORY = 16;
 
-const { targets } = XcodeProject.open("ios/PenTally.xcodeproj/project.pbxproj")
-  .rootObject.props;
+const { knownRegions, targets } = XcodeProject.open(
+  "ios/PenTally.xcodeproj/project.pbxproj",
+).rootObject.props;
 
 function getTarget(name) {
   return targets.find((target) => target.props.name === name).props;
@@ -92,6 +95,13 @@ describe("project", () => {
       [WATCH_APP]: "com.apple.product-type.application",
       [WATCH_WIDGET]: "com.apple.product-type.app-extension",
     });
+  });
+
+  test("is localized in every language of i18n/locales", () => {
+    expect([...knownRegions].sort()).toEqual([
+      "Base",
+      ...Object.keys(readLocales()),
+    ]);
   });
 
   test("embeds the watch app and the widget in the phone app", () => {
@@ -201,6 +211,24 @@ describe("watch app", () => {
   });
 });
 
+describe("widget", () => {
+  test("opens the URL that the app handles", () => {
+    expect(readSwiftSource(WIDGET)).toContain(
+      `.widgetURL(URL(string: "${COUNTER_URL}"))`,
+    );
+  });
+
+  test("posts the notification that the shared store observes", () => {
+    const observerSource = readFileSync(
+      "modules/shared-store/ios/BatchNotification.swift",
+      "utf8",
+    );
+    const [, name] = observerSource.match(/Notification\.Name\("(.+)"\)/);
+
+    expect(readSwiftSource(WIDGET)).toContain(`CFNotificationName("${name}"`);
+  });
+});
+
 describe("privacy manifests", () => {
   test.each(EXTENSIONS)(
     "%s declares no tracking and no collected data",
@@ -247,6 +275,15 @@ describe("sources", () => {
       expect(fileNames).toEqual([...new Set(fileNames)]);
     },
   );
+
+  // `swift test` compiles a target's core without its platform code and views.
+  test.each(COMPANIONS)("%s has no two types of the same name", (name) => {
+    const typeNames = readSwiftSource(name).match(
+      /(?<=^(?:final class|class|enum|protocol|struct) )\w+/gm,
+    );
+
+    expect(typeNames).toEqual([...new Set(typeNames)]);
+  });
 
   test.each([
     [WIDGET, "Localizable.xcstrings"],
