@@ -7,6 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { DirectionProvider } from "./components/App/DirectionProvider";
 import { ErrorFallback } from "./components/App/ErrorFallback";
+import { TouchReporter } from "./components/App/TouchReporter";
 import { UnreadableDataDialog } from "./components/App/UnreadableDataDialog";
 import { RuntimeContext } from "./context/RuntimeContext";
 import { useStartup } from "./hooks/shared/useStartup";
@@ -17,10 +18,10 @@ function AppContent() {
   const isLoaded = useStartup();
   if (!isLoaded) return null;
   return (
-    <>
+    <TouchReporter>
       <RootStack />
       <UnreadableDataDialog />
-    </>
+    </TouchReporter>
   );
 }
 

@@ -47,6 +47,9 @@ export function mountControls({ audioFrameSource, storage, watch }) {
     createCheckbox("Busy microphone", (isBusy) =>
       Object.assign(audioFrameSource, { isBusy }),
     ),
+    createCheckbox("Slow microphone", (isSlow) =>
+      Object.assign(audioFrameSource, { isSlow }),
+    ),
     createCheckbox("Full storage", (isFull) =>
       Object.assign(storage, { isFull }),
     ),

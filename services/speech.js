@@ -1,5 +1,6 @@
 import { getLocales } from "expo-localization";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 
 let voicesPromise;
 
@@ -10,6 +11,12 @@ function getLanguageTag(language) {
       ?.languageTag ?? language
   );
 }
+
+const getSpeechLanguage = Platform.select({
+  // expo-speech passes this to Locale(language), which does not parse a region.
+  android: (language) => language.split("-")[0],
+  default: getLanguageTag,
+});
 
 /** Google's Android voices end in "-local" or "-network". Other engines, and iOS, speak on the device by default. */
 function findLocalVoice(voices, language) {
@@ -27,10 +34,14 @@ function findLocalVoice(voices, language) {
 export const speech = {
   /** Replaces the current utterance. */
   async speak(text, language) {
-    voicesPromise ??= Speech.getAvailableVoicesAsync();
+    // Android rejects when the engine has no voice list. Its default voice still speaks.
+    voicesPromise ??= Speech.getAvailableVoicesAsync().catch(() => []);
     const voice = findLocalVoice(await voicesPromise, language);
     // Not awaited: native calls run in order, and awaiting would let two quick utterances both stop, then both speak.
     Speech.stop();
-    Speech.speak(text, { language, voice: voice?.identifier });
+    Speech.speak(text, {
+      language: getSpeechLanguage(language),
+      voice: voice?.identifier,
+    });
   },
 };

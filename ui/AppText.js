@@ -18,13 +18,19 @@ export function AppText({
   ...props
 }) {
   const writingDirection = useContext(DirectionContext);
+  // React Native mirrors "left" under a right-to-left `direction`. The default follows the phone's language instead.
+  const textAlign = isCentered ? "center" : "left";
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles[size],
-        isCentered && styles.centered,
-        { color, fontFamily: FONT_FAMILIES[weight], writingDirection },
+        {
+          color,
+          fontFamily: FONT_FAMILIES[weight],
+          textAlign,
+          writingDirection,
+        },
         style,
       ]}
       {...props}
@@ -38,5 +44,4 @@ const styles = StyleSheet.create({
   body: { fontSize: FONT_SIZES.body, lineHeight: 24 },
   heading: { fontSize: FONT_SIZES.heading, lineHeight: 28 },
   title: { fontSize: FONT_SIZES.title, lineHeight: 40 },
-  centered: { textAlign: "center" },
 });

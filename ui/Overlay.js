@@ -15,7 +15,11 @@ export function Overlay({ onDismiss, children }) {
       animationType={isMotionReduced ? "none" : "fade"}
       onRequestClose={onDismiss}
     >
-      <DirectionView style={styles.scrim} onAccessibilityEscape={onDismiss}>
+      <DirectionView
+        accessibilityViewIsModal
+        style={styles.scrim}
+        onAccessibilityEscape={onDismiss}
+      >
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}
         </KeyboardAvoidingView>

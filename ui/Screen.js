@@ -12,11 +12,15 @@ export function Column({ style, ...props }) {
 }
 
 /** Keeps its children inside the safe area. A screen without a header has the gradient. */
-export function ScreenFrame({ hasHeader = true, children }) {
+export function ScreenFrame({
+  hasHeader = true,
+  hasBottomInset = true,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const safeAreaStyle = {
     paddingTop: hasHeader ? 0 : insets.top,
-    paddingBottom: insets.bottom,
+    paddingBottom: hasBottomInset ? insets.bottom : 0,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
   return (
@@ -39,17 +43,23 @@ export function Screen({
   footer,
   scrollRef,
   onLayout,
+  onScroll,
   style,
   children,
 }) {
+  // Without a footer the content scrolls under the home indicator, and ends above it.
+  const insets = useSafeAreaInsets();
+  const paddingBottom = footer ? 0 : insets.bottom;
   return (
-    <ScreenFrame hasHeader={hasHeader}>
+    <ScreenFrame hasHeader={hasHeader} hasBottomInset={Boolean(footer)}>
       <Animated.ScrollView
         ref={scrollRef}
         onLayout={onLayout}
+        onScroll={onScroll}
         alwaysBounceVertical={false}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
+        contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
       >
         <Column style={[styles.content, style]}>{children}</Column>
       </Animated.ScrollView>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { I18nManager, StyleSheet } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -9,16 +9,31 @@ import { useLocale } from "../hooks/shared/useLocale";
 import { AppText } from "./AppText";
 import { DirectionView } from "./DirectionView";
 import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
 
-/** A swipe against the reading direction reveals a Delete button. */
+const DELETE_DISTANCE = 96;
+
+function DeleteBackground() {
+  const { t } = useLocale();
+  return (
+    <DirectionView aria-hidden style={styles.background}>
+      <Icon name="trash-outline" color={COLORS.textOnAccent} />
+      <AppText size="label" weight="semibold" color={COLORS.textOnAccent}>
+        {t("common.delete")}
+      </AppText>
+    </DirectionView>
+  );
+}
+
+const renderBackground = () => <DeleteBackground />;
+
+/** Calls `onDelete` after a swipe against the reading direction. */
 export function SwipeToDelete({ itemId, onDelete, children }) {
-  const { t, direction } = useLocale();
+  const { direction } = useLocale();
   const swipeableRef = useRef(null);
   const isOpenRef = useRef(false);
 
   // FlashList reuses a row for another item, which must not appear swiped.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isOpenRef.current) swipeableRef.current.reset();
     isOpenRef.current = false;
   }, [itemId]);
@@ -27,34 +42,18 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
     isOpenRef.current = true;
   }
 
-  function renderDeleteButton() {
-    return (
-      <DirectionView style={styles.action}>
-        <Touchable
-          label={t("common.delete")}
-          onPress={onDelete}
-          style={styles.deleteButton}
-        >
-          <Icon name="trash-outline" color={COLORS.textOnAccent} />
-          <AppText size="caption" weight="semibold" color={COLORS.textOnAccent}>
-            {t("common.delete")}
-          </AppText>
-        </Touchable>
-      </DirectionView>
-    );
-  }
-
   // ReanimatedSwipeable lays itself out for I18nManager.isRTL, which can differ from the app's direction.
   return (
     <DirectionView direction={I18nManager.isRTL ? "rtl" : "ltr"}>
       <ReanimatedSwipeable
         ref={swipeableRef}
-        renderLeftActions={direction === "rtl" ? renderDeleteButton : undefined}
-        renderRightActions={
-          direction === "ltr" ? renderDeleteButton : undefined
-        }
+        renderLeftActions={direction === "rtl" ? renderBackground : undefined}
+        renderRightActions={direction === "ltr" ? renderBackground : undefined}
+        leftThreshold={DELETE_DISTANCE}
+        rightThreshold={DELETE_DISTANCE}
         onSwipeableWillOpen={markOpen}
-        overshootFriction={8}
+        onSwipeableOpen={onDelete}
+        containerStyle={styles.container}
       >
         <DirectionView>{children}</DirectionView>
       </ReanimatedSwipeable>
@@ -63,12 +62,14 @@ export function SwipeToDelete({ itemId, onDelete, children }) {
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: "row" },
-  deleteButton: {
-    minWidth: 88,
-    marginStart: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.md,
+  container: { borderRadius: RADII.md },
+  background: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
     backgroundColor: COLORS.danger,
   },
 });

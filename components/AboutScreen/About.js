@@ -58,7 +58,7 @@ export function About({ onNavigate }) {
 const styles = StyleSheet.create({
   identity: {
     alignItems: "center",
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
   footnote: { marginTop: SPACING.sm },

@@ -5,11 +5,7 @@ import { RADII } from "../../constants/radius";
 import { SPACING } from "../../constants/spacing";
 import { isCaptureActive } from "../../counter/counterState";
 import { useLocale } from "../../hooks/shared/useLocale";
-import {
-  useActions,
-  useAppStore,
-  useRuntime,
-} from "../../hooks/shared/useRuntime";
+import { useActions, useAppStore } from "../../hooks/shared/useRuntime";
 import { AppText } from "../../ui/AppText";
 import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
@@ -19,15 +15,10 @@ const REGULAR_SIZES = { listen: 108, adjust: 76 };
 const COMPACT_SIZES = { listen: 84, adjust: 60 };
 
 function AdjustButton(props) {
-  const { microphone } = useRuntime();
-  // A finger on the glass can sound like a click.
-  const reportTouch = () => microphone.requestOutput("touch");
   return (
     <IconButton
       iconSize={32}
       backgroundColor={COLORS.surfaceRaised}
-      onTouchStart={reportTouch}
-      onTouchEnd={reportTouch}
       {...props}
     />
   );

@@ -16,7 +16,7 @@ function OverBadge({ ringSize, overCount }) {
   const { t } = useLocale();
   const fontSize = Math.max(FONT_SIZES.caption, ringSize / 17);
   return (
-    <View style={styles.overBadge}>
+    <View testID="overBadge" style={styles.overBadge}>
       <AppText
         weight="semibold"
         color={COLORS.textOnAccent}

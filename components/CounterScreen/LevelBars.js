@@ -38,7 +38,7 @@ export function LevelBars({ color }) {
   );
 
   return (
-    <View style={styles.bars}>
+    <View testID="levelBars" style={styles.bars}>
       {BAR_HEIGHTS.map((height) => (
         <LevelBar key={height} level={level} height={height} color={color} />
       ))}

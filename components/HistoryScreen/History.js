@@ -9,6 +9,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { Column, ScreenFrame } from "../../ui/Screen";
 import { WriteFailureBanner } from "../shared/WriteFailureBanner";
 import { ActionBar } from "./ActionBar";
+import { ClearAllButton } from "./ClearAllButton";
 import { HistoryList } from "./HistoryList";
 
 function EmptyHistory({ keepHistory, onTurnOn }) {
@@ -59,11 +60,7 @@ export function History({ setHeaderButton }) {
 
   useLayoutEffect(() => {
     const renderClearButton = () => (
-      <Button
-        variant="text"
-        label={t("history.clearAll")}
-        onPress={() => setIsConfirmingClear(true)}
-      />
+      <ClearAllButton onPress={() => setIsConfirmingClear(true)} />
     );
     setHeaderButton(hasEntries ? renderClearButton : undefined);
   }, [hasEntries, setHeaderButton, t]);

@@ -17,7 +17,7 @@ import { WriteFailureBanner } from "../shared/WriteFailureBanner";
 import { ClickFlash } from "./ClickFlash";
 import { LevelMeter } from "./LevelMeter";
 
-const MAX_FLASH_SIZE = 256;
+const MAX_FLASH_SIZE = 228;
 
 export function MicrophoneTest() {
   const { t } = useLocale();

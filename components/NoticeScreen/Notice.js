@@ -50,7 +50,11 @@ export function FirstRunNotice() {
 }
 
 const styles = StyleSheet.create({
-  screen: { paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
+  screen: {
+    gap: SPACING.md,
+    paddingTop: SPACING.xxl,
+    paddingBottom: SPACING.lg,
+  },
   title: { marginTop: SPACING.sm },
   introduction: { marginBottom: SPACING.md },
   accept: { marginTop: "auto" },

@@ -39,7 +39,7 @@ export function LabelField({ text, error, onChangeText }) {
         style={[
           styles.input,
           error && styles.invalidInput,
-          { writingDirection: direction },
+          { textAlign: direction === "rtl" ? "right" : "left" },
         ]}
       />
       <InputError error={error} />

@@ -18,10 +18,8 @@ import { TargetStepper } from "./TargetStepper";
 export function PresetEditor({ preset, onClose }) {
   const { t, formatNumber } = useLocale();
   const { deletePreset } = useActions();
-  const { labelField, targetField, isDirty, submitForm } = usePresetForm(
-    preset,
-    onClose,
-  );
+  const { labelField, targetField, isDirty, isSubmitting, submitForm } =
+    usePresetForm(preset, onClose);
   const [view, setView] = useState("form");
   const showForm = () => setView("form");
   const requestClose = isDirty ? () => setView("discard") : onClose;
@@ -59,6 +57,7 @@ export function PresetEditor({ preset, onClose }) {
           />
           <Button
             label={t("preset.save")}
+            disabled={isSubmitting}
             onPress={submitForm}
             style={styles.section}
           />

@@ -5,6 +5,7 @@ import { useAnimatedRef } from "react-native-reanimated";
 import { COLORS } from "../../constants/colors";
 import { MAX_PRESET_COUNT } from "../../constants/limits";
 import { SPACING } from "../../constants/spacing";
+import { usePagedItems } from "../../hooks/TargetScreen/usePagedItems";
 import { useTargetDraft } from "../../hooks/TargetScreen/useTargetDraft";
 import { useLocale } from "../../hooks/shared/useLocale";
 import { useActions, useAppStore } from "../../hooks/shared/useRuntime";
@@ -30,6 +31,7 @@ export function Target({ onDone }) {
   const { t } = useLocale();
   const { selectPreset } = useActions();
   const presets = useAppStore("presets", (state) => state.presets);
+  const [mountedPresets, handleScroll] = usePagedItems(presets);
   const { text, error, changeText, stepTarget, commitDraft, discardDraft } =
     useTargetDraft();
   const [editor, setEditor] = useState(null);
@@ -60,6 +62,7 @@ export function Target({ onDone }) {
   return (
     <Screen
       scrollRef={scrollRef}
+      onScroll={handleScroll}
       footer={
         <Button
           label={t("common.done")}
@@ -81,7 +84,7 @@ export function Target({ onDone }) {
       <SectionTitle>{t("target.presets")}</SectionTitle>
       {presets.length > 0 ? (
         <PresetList
-          presets={presets}
+          presets={mountedPresets}
           scrollRef={scrollRef}
           onSelect={selectAndClose}
           onEdit={openEditor}

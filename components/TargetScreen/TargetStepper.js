@@ -50,11 +50,16 @@ export function TargetStepper({ text, error, onChangeText, onBlur, onStep }) {
             onBlur={onBlur}
             inputMode="numeric"
             enterKeyHint="done"
+            inputAccessoryViewButtonLabel={t("common.done")}
             keyboardAppearance="dark"
             selectTextOnFocus
             selectionColor={COLORS.outline}
             allowFontScaling={false}
-            style={[styles.input, error && styles.invalidInput]}
+            style={[
+              styles.input,
+              text.length > String(MAX_TARGET).length && styles.longInput,
+              error && styles.invalidInput,
+            ]}
           />
           <AppText size="label" color={COLORS.textSecondary} isCentered>
             {t("target.unit", { count: value })}
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
   },
   field: { width: 124, gap: SPACING.xs },
   input: {
+    height: 70,
     padding: 0,
     borderBottomWidth: 2,
     borderColor: COLORS.outline,
@@ -90,5 +96,6 @@ const styles = StyleSheet.create({
     fontSize: FONT_SIZES.display,
     textAlign: "center",
   },
+  longInput: { fontSize: FONT_SIZES.title },
   invalidInput: { borderColor: COLORS.danger },
 });

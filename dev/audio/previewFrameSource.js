@@ -2,6 +2,8 @@ import { createFrameSplitter } from "../../services/frameSplitter";
 import { createEmitter } from "../../test/fakes/emitter";
 import { SAMPLE_RATE } from "../../test/support/audio/synthesis";
 
+const SLOW_START_MS = 3000;
+
 /**
  * An AudioFrameSource over `input` (`webMicrophone` or `simulatedRoom`). The preview controls can mix sounds into it
  * and make it fail. `onStart` is called whenever a stream opens.
@@ -22,12 +24,15 @@ export function createPreviewFrameSource(input, onStart) {
   const source = {
     isDenied: false,
     isBusy: false,
+    isSlow: false,
 
     getPermissionStatus: async () =>
       source.isDenied ? "denied" : input.getPermissionStatus(),
     requestPermission: async () =>
       source.isDenied ? "denied" : input.requestPermission(),
     async start(onFrame) {
+      if (source.isSlow)
+        await new Promise((resolve) => setTimeout(resolve, SLOW_START_MS));
       if (source.isBusy)
         throw new Error("The preview controls made the microphone busy");
       const splitBuffer = createFrameSplitter(onFrame);

@@ -25,6 +25,11 @@ input[aria-label] {
   outline: none;
 }
 
+/* React Native mirrors this alignment in a right-to-left layout, and react-native-web does not. */
+[style*="text-align: left"] {
+  text-align: start !important;
+}
+
 /* Gives react-native-web's switch the shape of the phone's. */
 div:has(> input[role="switch"]) {
   width: 51px !important;

@@ -42,5 +42,6 @@ export function usePresetForm(preset, onSaved) {
     onSaved();
   });
 
-  return { labelField, targetField, isDirty: formState.isDirty, submitForm };
+  const { isDirty, isSubmitting } = formState;
+  return { labelField, targetField, isDirty, isSubmitting, submitForm };
 }

@@ -4,11 +4,11 @@ import { useRuntime } from "./useRuntime";
 
 /** Reads out `text` when it appears or changes, if a screen reader is on. Live regions work on Android only. */
 export function useScreenReaderAnnouncement(text) {
-  const { services, i18n } = useRuntime();
+  const { screenReader } = useRuntime().services;
 
   useEffect(() => {
-    services.screenReader.isEnabled().then((isEnabled) => {
-      if (isEnabled) services.screenReader.announce(text, i18n.language);
+    screenReader.isEnabled().then((isEnabled) => {
+      if (isEnabled) screenReader.announce(text);
     });
-  }, [services, i18n, text]);
+  }, [screenReader, text]);
 }

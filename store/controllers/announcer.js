@@ -19,7 +19,10 @@ export function createAnnouncer({ services, stores, microphone, i18n }) {
       return;
 
     microphone.requestOutput("speech");
-    if (isScreenReaderEnabled) screenReader.announce(text, i18n.language);
+    const isScreenReaderSilent =
+      screenReader.isSilentDuringCapture && microphone.hasRecentCapture();
+    if (isScreenReaderEnabled && !isScreenReaderSilent)
+      screenReader.announce(text);
     else speech.speak(text, i18n.language);
   }
 

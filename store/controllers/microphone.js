@@ -1,5 +1,8 @@
 import { startSignalWatchdog } from "./signalWatchdog";
 
+// The system tells other apps about a closed stream with a delay.
+const CAPTURE_RELEASE_MS = 1000;
+
 /**
  * Owns the one audio stream and feeds it to the active run's detector.
  *
@@ -9,6 +12,7 @@ import { startSignalWatchdog } from "./signalWatchdog";
 export function createMicrophone({ audioFrameSource, appState, keepAwake }) {
   const levelListeners = new Set();
   let activeRun = null;
+  let lastStopMs = -Infinity;
   // Each call to audioFrameSource waits for the one before it, so quick taps cannot open two streams.
   let sourceQueue = Promise.resolve();
 
@@ -17,6 +21,7 @@ export function createMicrophone({ audioFrameSource, appState, keepAwake }) {
     activeRun = null;
     run.watchdog?.stop();
     if (run.hasOpenedStream) {
+      lastStopMs = Date.now();
       keepAwake.deactivate();
       sourceQueue = sourceQueue.then(() => audioFrameSource.stop());
     }
@@ -82,6 +87,9 @@ export function createMicrophone({ audioFrameSource, appState, keepAwake }) {
     requestOutput: (kind) => activeRun?.detector?.requestOutput(kind) ?? true,
 
     waitUntilSettled: () => sourceQueue,
+
+    hasRecentCapture: () =>
+      activeRun !== null || Date.now() - lastStopMs < CAPTURE_RELEASE_MS,
 
     subscribeToLevel(listener) {
       levelListeners.add(listener);

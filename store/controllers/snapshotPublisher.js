@@ -41,8 +41,8 @@ export function createSnapshotPublisher({ services, stores, i18n }) {
   }
 
   function requestPublish() {
-    // A timer may never fire in the background.
-    if (appState.currentState === "background") publishNow();
+    // A timer may never fire in the background, and iOS rations widget reloads there, so "inactive" flushes too.
+    if (appState.currentState !== "active") publishNow();
     else publishTimeout ??= setTimeout(publishNow, PUBLISH_DELAY_MS);
   }
 

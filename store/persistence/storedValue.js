@@ -7,10 +7,16 @@ export function encodeStoredValue(state) {
   return JSON.stringify({ version: FORMAT_VERSION, state });
 }
 
-/** Reads the complete values of truncated JSON. A number cut short (1 of 18) is dropped. */
+// A number cut short (1 of 18) or a list of warnings cut short would pass for a valid value.
+const INCOMPLETE_ENDING = /(\d+|\[[^\]{]*)$/;
+
+/** Reads the complete values of truncated JSON. */
 function parseTruncatedJson(text) {
   try {
-    return parsePartialJson(text.replace(/\d+$/, ""), Allow.COLLECTION);
+    return parsePartialJson(
+      text.replace(INCOMPLETE_ENDING, ""),
+      Allow.COLLECTION,
+    );
   } catch {
     return null;
   }
