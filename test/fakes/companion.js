@@ -56,10 +56,9 @@ export function createFakeCompanion({
   deviceId = "watch-1",
   device = "watch",
   clockOffsetMs = 0,
+  storedState = { snapshot: null, queue: [], sequenceNumber: 0 },
 } = {}) {
-  let snapshot = null;
-  let queue = [];
-  let sequenceNumber = 0;
+  let { snapshot, queue, sequenceNumber } = storedState;
 
   const getNowMs = () => Date.now() + clockOffsetMs;
   const getDisplay = () => projectDisplay(snapshot, queue, getNowMs());
@@ -86,6 +85,13 @@ export function createFakeCompanion({
   return {
     getDisplay,
     getQueue: () => queue,
+    relaunch: () =>
+      createFakeCompanion({
+        deviceId,
+        device,
+        clockOffsetMs,
+        storedState: { snapshot, queue, sequenceNumber },
+      }),
 
     receiveSnapshot(received) {
       if (!received || (snapshot && received.updatedAt <= snapshot.updatedAt))

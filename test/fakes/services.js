@@ -41,6 +41,7 @@ export function createFakeServices() {
   };
   const screenReader = {
     isOn: false,
+    isSilentDuringCapture: false,
     announcements: [],
     isEnabled: async () => screenReader.isOn,
     announce: (text) => void screenReader.announcements.push(text),

@@ -36,6 +36,7 @@ export function createFakeSharedStore() {
     onDelta: batchEvents.subscribe,
 
     snapshots,
+    batchesById,
     getDeliveredSnapshot: () => deliveredSnapshot,
     sendBatch(operations) {
       queuedBatches.push(copyAsJson(operations));

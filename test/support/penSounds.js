@@ -1,0 +1,16 @@
+import {
+  createClickTimes,
+  renderClickTrain,
+  renderNoise,
+} from "./audio/synthesis";
+
+/** Renders enough of a quiet room for the detector to finish its warm-up. */
+export function renderWarmUp() {
+  return renderNoise({ durationS: 1 });
+}
+
+/** Renders steady dialling. `options` go to `renderClickTrain`. */
+export function renderClicks(clickCount, { intervalS = 0.2, ...options } = {}) {
+  const clickTimesS = createClickTimes({ clickCount, intervalS, startS: 0.1 });
+  return renderClickTrain({ clickTimesS, ...options });
+}
