@@ -14,3 +14,4 @@ export const FONT_SIZES = {
 };
 
 export const MAX_FONT_SCALE = 2;
+export const LARGE_FONT_SCALE = 1.3;

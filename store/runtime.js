@@ -13,7 +13,7 @@ import { createMicrophone } from "./controllers/microphone";
 import { createMicrophoneTest } from "./controllers/microphoneTest";
 import { createOperationReceiver } from "./controllers/operationReceiver";
 import { createSnapshotPublisher } from "./controllers/snapshotPublisher";
-import { createStores, PERSISTED_STORE_NAMES } from "./stores";
+import { createStores } from "./stores";
 
 /** Wires the stores, actions and controllers to `services`: the whole app except React. */
 export function createRuntime(services) {
@@ -56,10 +56,12 @@ export function createRuntime(services) {
     /** Reads the stored state and brings it up to date. Rejects if storage cannot be read; it can then be retried. */
     async load() {
       if (isLoaded) return;
-      await Promise.all(
-        PERSISTED_STORE_NAMES.map((name) => stores[name].load()),
-      );
-      language.applyLanguage();
+      await Promise.all([
+        stores.settings.load().then(language.applyLanguage),
+        stores.counter.load(),
+        stores.presets.load(),
+        stores.history.load(),
+      ]);
       await receiver.load();
       listening.restoreInactiveStatus();
       isLoaded = true;

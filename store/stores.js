@@ -10,13 +10,6 @@ import {
 } from "./persistence/schemas";
 import { createStorageStatusStore } from "./persistence/storageStatus";
 
-export const PERSISTED_STORE_NAMES = [
-  "counter",
-  "settings",
-  "presets",
-  "history",
-];
-
 export const DEFAULT_SETTINGS = {
   disclaimerAcceptedAt: null,
   language: null,

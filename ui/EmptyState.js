@@ -32,8 +32,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.sm,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.sm,
   },
-  title: { alignSelf: "stretch", marginTop: SPACING.md },
+  title: { alignSelf: "stretch", marginTop: SPACING.sm },
   body: { alignSelf: "stretch" },
 });

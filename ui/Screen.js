@@ -15,6 +15,7 @@ export function Column({ style, ...props }) {
 export function ScreenFrame({
   hasHeader = true,
   hasBottomInset = true,
+  onLayout,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -24,7 +25,7 @@ export function ScreenFrame({
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
   return (
-    <View style={[styles.frame, safeAreaStyle]}>
+    <View onLayout={onLayout} style={[styles.frame, safeAreaStyle]}>
       {!hasHeader && (
         <LinearGradient
           colors={[COLORS.backgroundTop, COLORS.background]}
@@ -45,16 +46,20 @@ export function Screen({
   onLayout,
   onScroll,
   style,
+  footerStyle,
   children,
 }) {
   // Without a footer the content scrolls under the home indicator, and ends above it.
   const insets = useSafeAreaInsets();
   const paddingBottom = footer ? 0 : insets.bottom;
   return (
-    <ScreenFrame hasHeader={hasHeader} hasBottomInset={Boolean(footer)}>
+    <ScreenFrame
+      hasHeader={hasHeader}
+      hasBottomInset={Boolean(footer)}
+      onLayout={onLayout}
+    >
       <Animated.ScrollView
         ref={scrollRef}
-        onLayout={onLayout}
         onScroll={onScroll}
         alwaysBounceVertical={false}
         automaticallyAdjustKeyboardInsets
@@ -63,7 +68,7 @@ export function Screen({
       >
         <Column style={[styles.content, style]}>{children}</Column>
       </Animated.ScrollView>
-      {footer && <Column style={styles.footer}>{footer}</Column>}
+      {footer && <Column style={[styles.footer, footerStyle]}>{footer}</Column>}
     </ScreenFrame>
   );
 }

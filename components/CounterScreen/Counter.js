@@ -16,19 +16,29 @@ import { StatusPill } from "./StatusPill";
 import { TargetButton } from "./TargetButton";
 
 const MAX_RING_SIZE = 440;
-const MIN_REGULAR_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 740;
+const MIN_REGULAR_WIDTH = 375;
 
 export function Counter({ onNavigate }) {
   const { t } = useLocale();
   const [{ width, height }, handleLayout] = useLayoutSize();
-  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const isCompact = height < MIN_REGULAR_HEIGHT || width < MIN_REGULAR_WIDTH;
   const openTarget = () => onNavigate("Target");
 
   return (
     <Screen
       hasHeader={false}
       onLayout={handleLayout}
-      style={isCompact && styles.compactScreen}
+      style={[styles.content, isCompact && styles.compactColumn]}
+      footerStyle={[styles.footer, isCompact && styles.compactColumn]}
+      footer={
+        <>
+          <CounterControls isCompact={isCompact} />
+          <AppText size="caption" color={COLORS.textSecondary} isCentered>
+            {t("counter.footer")}
+          </AppText>
+        </>
+      }
     >
       <CounterHeader onNavigate={onNavigate} />
       <StatusPill isCompact={isCompact} />
@@ -41,22 +51,19 @@ export function Counter({ onNavigate }) {
         onLearnPen={() => onNavigate("Calibration")}
       />
       <View style={styles.secondaryButtons}>
-        <TargetButton onPress={openTarget} />
-        <ResetButton />
+        <TargetButton hasIcon={!isCompact} onPress={openTarget} />
+        <ResetButton hasIcon={!isCompact} />
       </View>
-      <CounterControls isCompact={isCompact} />
-      <AppText size="caption" color={COLORS.textSecondary} isCentered>
-        {t("counter.footer")}
-      </AppText>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  compactScreen: {
+  content: { paddingBottom: 0 },
+  footer: { paddingBottom: SPACING.sm },
+  compactColumn: {
     gap: SPACING.xs,
     paddingTop: 0,
-    paddingBottom: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
   secondaryButtons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

@@ -11,8 +11,8 @@ import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
 import { Touchable } from "../../ui/Touchable";
 
-const REGULAR_SIZES = { listen: 108, adjust: 76 };
-const COMPACT_SIZES = { listen: 84, adjust: 60 };
+const REGULAR_SIZES = { listen: 108, adjust: 76, text: "body" };
+const COMPACT_SIZES = { listen: 84, adjust: 60, text: "caption" };
 
 function AdjustButton(props) {
   return (
@@ -24,7 +24,7 @@ function AdjustButton(props) {
   );
 }
 
-function ListenButton({ size }) {
+function ListenButton({ size, textSize }) {
   const { t } = useLocale();
   const { startListening, pauseListening } = useActions();
   const isActive = useAppStore("capture", ({ status }) =>
@@ -46,7 +46,7 @@ function ListenButton({ size }) {
         size={size / 3}
         color={COLORS.textOnAccent}
       />
-      <AppText weight="semibold" color={COLORS.textOnAccent}>
+      <AppText size={textSize} weight="semibold" color={COLORS.textOnAccent}>
         {label}
       </AppText>
     </Touchable>
@@ -65,7 +65,7 @@ export function CounterControls({ isCompact }) {
         size={sizes.adjust}
         onPress={decrementCount}
       />
-      <ListenButton size={sizes.listen} />
+      <ListenButton size={sizes.listen} textSize={sizes.text} />
       <AdjustButton
         icon="add"
         label={t("counter.increment")}
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-around",
     paddingVertical: SPACING.sm,
   },
-  compactRow: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  compactRow: { paddingTop: SPACING.sm, paddingBottom: 0 },
   listen: {
     padding: SPACING.sm,
     borderRadius: RADII.full,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { APP_NAME } from "../../constants/appInfo";
+import { LARGE_FONT_SCALE } from "../../constants/typography";
 import { useLocale } from "../../hooks/shared/useLocale";
 import { AppText } from "../../ui/AppText";
 import { IconButton } from "../../ui/IconButton";
@@ -13,7 +14,7 @@ export function CounterHeader({ onNavigate }) {
         role="heading"
         size="heading"
         weight="semibold"
-        numberOfLines={1}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
         style={styles.title}
       >
         {APP_NAME}

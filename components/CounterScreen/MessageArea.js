@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { COUNT_WARNINGS } from "../../constants/options";
 import { useCounterSummary } from "../../hooks/CounterScreen/useCounterSummary";
+import { useHasLargeText } from "../../hooks/shared/useHasLargeText";
 import { useLocale } from "../../hooks/shared/useLocale";
 import { useAppStore } from "../../hooks/shared/useRuntime";
 import { selectWriteFailure } from "../../store/persistence/storageStatus";
@@ -45,6 +46,7 @@ function Message({ summary, isCompact, onLearnPen }) {
 export function MessageArea({ screenWidth, isCompact, onLearnPen }) {
   const { language } = useLocale();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const summary = useCounterSummary();
   const writeFailure = useAppStore("storageStatus", selectWriteFailure);
   const [measurement, setMeasurement] = useState({
@@ -54,7 +56,12 @@ export function MessageArea({ screenWidth, isCompact, onLearnPen }) {
   const layoutKey = [language, screenWidth, fontScale, isCompact].join();
 
   return (
-    <View style={[styles.area, { minHeight: measurement.height }]}>
+    <View
+      style={[
+        !hasLargeText && styles.centered,
+        { minHeight: measurement.height },
+      ]}
+    >
       <Message
         summary={{ ...summary, writeFailure }}
         isCompact={isCompact}
@@ -82,7 +89,8 @@ export function MessageArea({ screenWidth, isCompact, onLearnPen }) {
 }
 
 const styles = StyleSheet.create({
-  area: { justifyContent: "center" },
+  // Not with large text, where the area is so tall that its middle can be out of view.
+  centered: { justifyContent: "center" },
   probe: {
     position: "absolute",
     width: "100%",

@@ -34,7 +34,7 @@ function ResetDialog({ onClose }) {
   );
 }
 
-export function ResetButton() {
+export function ResetButton({ hasIcon }) {
   const { t } = useLocale();
   const { pauseListening } = useActions();
   const hasSession = useAppStore("counter", ({ session }) => session !== null);
@@ -54,7 +54,7 @@ export function ResetButton() {
         onPress={openDialog}
         style={styles.button}
       >
-        <Icon name="refresh" size={20} />
+        {hasIcon && <Icon name="refresh" size={20} />}
         <AppText weight="medium">{t("reset.action")}</AppText>
       </SurfaceButton>
       {isConfirming && <ResetDialog onClose={() => setIsConfirming(false)} />}

@@ -13,7 +13,9 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
     gap: SPACING.sm,
-    padding: SPACING.md,
+    minHeight: 50,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.md,
     backgroundColor: COLORS.surface,
   },

@@ -35,6 +35,7 @@ export function WarningBanner({
       </AppText>
       <AppText size={textSize}>
         {body}
+        {stopMessageKey && ` ${t(stopMessageKey)}`}
         {offersCalibration && (
           <>
             {" "}
@@ -44,7 +45,6 @@ export function WarningBanner({
           </>
         )}
       </AppText>
-      {stopMessageKey && <AppText size={textSize}>{t(stopMessageKey)}</AppText>}
     </Banner>
   );
   if (!offersCalibration) return banner;

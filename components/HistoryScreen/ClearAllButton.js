@@ -2,13 +2,13 @@ import { StyleSheet } from "react-native";
 
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
+import { LARGE_FONT_SCALE } from "../../constants/typography";
 import { useLocale } from "../../hooks/shared/useLocale";
 import { AppText } from "../../ui/AppText";
 import { Touchable } from "../../ui/Touchable";
 
 // The iOS navigation bar has this height at every text size.
 const HEADER_HEIGHT = 44;
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function ClearAllButton({ onPress }) {
   const { t } = useLocale();
@@ -22,7 +22,7 @@ export function ClearAllButton({ onPress }) {
       <AppText
         weight="medium"
         color={COLORS.accent}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
       >
         {t("history.clearAll")}
       </AppText>

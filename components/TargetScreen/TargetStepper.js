@@ -19,7 +19,7 @@ function StepButton({ nextValue, onStep, ...props }) {
   );
   return (
     <IconButton
-      size={60}
+      size={56}
       iconSize={28}
       backgroundColor={COLORS.surfaceRaised}
       {...pressProps}
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  field: { width: 124, gap: SPACING.xs },
+  field: { width: 120, gap: SPACING.xs },
   input: {
     height: 70,
     padding: 0,

@@ -30,6 +30,11 @@ input[aria-label] {
   text-align: start !important;
 }
 
+/* React Native breaks a word that is wider than its row. */
+[dir="auto"] {
+  min-width: 0;
+}
+
 /* Gives react-native-web's switch the shape of the phone's. */
 div:has(> input[role="switch"]) {
   width: 51px !important;

@@ -19,7 +19,7 @@ export default defineConfig({
     LANGUAGES.map((language) => ({
       name: `${language}-${viewport.width}`,
       metadata: { insets },
-      use: { language, viewport, deviceScaleFactor: 2 },
+      use: { language, locale: language, viewport, deviceScaleFactor: 2 },
     })),
   ),
 });
