@@ -2,7 +2,7 @@ import { getCount, getProgress, getWarnings } from "../../counter/counter";
 import { formatNumber } from "../../i18n/digits";
 
 // Longer than the gap between clicks in slow dialling (500 ms) and than a change of grip.
-export const DIALLING_PAUSE_MS = 900;
+const DIALLING_PAUSE_MS = 900;
 
 /** Speaks the counter's key moments, through the screen reader if one is on. */
 export function createAnnouncer({ services, stores, microphone, i18n }) {
