@@ -203,6 +203,20 @@ describe("watch app", () => {
     expect(infoPlist.UIBackgroundModes).toEqual(["audio"]);
   });
 
+  test("declares the type of its extended runtime session", () => {
+    expect(infoPlist.WKBackgroundModes).toEqual(["self-care"]);
+  });
+
+  test("declares the Control's action as an OpenIntent, so that it runs in the app", () => {
+    const [, intentName] = readSwiftSource(WATCH_WIDGET).match(
+      /ControlWidgetButton\(action: (\w+)/,
+    );
+
+    expect(readSwiftSource(WATCH_APP)).toContain(
+      `struct ${intentName}: OpenIntent`,
+    );
+  });
+
   // The plugin only logs a warning when it cannot generate the icon, and Xcode then fails.
   test("has an icon", () => {
     expect(listTargetPaths(WATCH_APP, ".png")).toEqual([
