@@ -1,62 +1,120 @@
-import { createHighPassMeter } from "./highPassMeter";
-import { getMedian, toDecibels } from "./math";
+import { createCandidateFinder } from "./candidateFinder";
+import { createClickClassifier } from "./clickClassifier";
+import { WARM_UP_S } from "./config";
+import { createDoubtMonitor } from "./doubtMonitor";
+import { createNoiseMonitor } from "./noiseMonitor";
+import { createOutputGuard } from "./outputGuard";
+import { createRateMonitor } from "./rateMonitor";
+import { createStartMonitor } from "./startMonitor";
 
-const HOP_S = 0.002;
-const WARM_UP_HOPS = 250;
-const CONTEXT_HOPS = 12;
-const MIN_CONTRAST_DB = 12;
-const NOISY_FLOOR_DBFS = -45;
+/**
+ * Counts the clicks of one run of the microphone. docs/detector.md describes the method.
+ * `onClick` receives the measurements of each counted click.
+ */
+export function createClickDetector({
+  config,
+  sampleRate,
+  penProfile,
+  onClick,
+}) {
+  const finder = createCandidateFinder({
+    sampleRate,
+    thresholdFactor: config.thresholdFactor,
+  });
+  const classifier = createClickClassifier({ config, penProfile });
+  const outputGuard = createOutputGuard();
+  const doubtMonitor = createDoubtMonitor();
+  const noiseMonitor = createNoiseMonitor();
+  const rateMonitor = createRateMonitor();
+  const startMonitor = createStartMonitor();
+  const reportedWarnings = new Set();
+  let pendingEvents = [];
+  let isReady = false;
 
-export function createClickDetector({ config, sampleRate, penProfile }) {
-  const meter = createHighPassMeter(sampleRate);
-  const hopSamples = new Float32Array(Math.round(HOP_S * sampleRate));
-  const gateDbfs = Math.min(
-    config.minPeakDbfs,
-    penProfile ? penProfile.levelDbfs - MIN_CONTRAST_DB : 0,
-  );
-  const hops = [];
-  let hopCount = 0;
-  let sampleCount = 0;
-  let framePeakPower = 0;
-  let floorDbfs = toDecibels(0);
+  /** Reports each warning once a run, so that the warning haptic cannot cause an endless series of them. */
+  function reportWarning(warning) {
+    if (warning === null || reportedWarnings.has(warning)) return;
+    reportedWarnings.add(warning);
+    // The noise may be the ticks themselves.
+    if (warning === "highNoiseLevel") outputGuard.refuseTicks();
+    pendingEvents.push({ type: "warning", warning });
+  }
 
-  function processHop(events) {
-    const hop = meter.measureSamples(hopSamples, 0, hopSamples.length);
-    if (++hopCount === WARM_UP_HOPS) events.push({ type: "ready" });
-    if (!hop) return;
-    framePeakPower = Math.max(framePeakPower, hop.peakPower);
-    hops.push(hop);
-    if (hops.length <= 2 * CONTEXT_HOPS + 1) return;
-    hops.shift();
-    const powers = hops.map(({ meanPower }) => meanPower);
-    const center = hops[CONTEXT_HOPS];
-    if (powers.indexOf(Math.max(...powers)) !== CONTEXT_HOPS) return;
-    floorDbfs = toDecibels(getMedian(powers));
-    if (
-      hopCount - CONTEXT_HOPS > WARM_UP_HOPS &&
-      toDecibels(center.meanPower) - floorDbfs > MIN_CONTRAST_DB &&
-      toDecibels(center.peakPower) > gateDbfs
-    ) {
-      events.push({ type: "click", timeS: (hopCount - CONTEXT_HOPS) * HOP_S });
+  function handleClick(decision) {
+    pendingEvents.push({ type: "click", timeS: decision.candidate.timeS });
+    onClick?.(decision.candidate);
+    noiseMonitor.recordClick(decision);
+    reportWarning(startMonitor.reviewClick(decision));
+    reportWarning(rateMonitor.reviewClick(decision));
+    reportWarning(doubtMonitor.reviewClick(decision));
+    if (outputGuard.reviewClick(decision)) reportWarning("highNoiseLevel");
+  }
+
+  function handleCandidate(candidate) {
+    const decision = classifier.classifyCandidate(
+      candidate,
+      outputGuard.getActiveOutputs(candidate.timeS),
+    );
+    switch (decision.outcome) {
+      case "click":
+        handleClick(decision);
+        break;
+      case "warmUp":
+        outputGuard.reviewWarmUpSound(decision);
+        reportWarning(
+          startMonitor.reviewWarmUpSound(
+            decision,
+            outputGuard.isDuringHapticOrTouch(candidate.timeS),
+          ),
+        );
+        break;
+      case "bounce":
+        reportWarning(rateMonitor.reviewBounce(decision));
+        break;
+      case "echo":
+        rateMonitor.recordEcho(decision);
+        break;
+      default:
+        noiseMonitor.recordRejection(decision);
+        reportWarning(doubtMonitor.reviewRejection(decision));
     }
   }
 
-  function processFrame(samples) {
-    const events = [];
-    framePeakPower = 0;
-    for (const sample of samples) {
-      hopSamples[sampleCount++ % hopSamples.length] = sample;
-      if (sampleCount % hopSamples.length === 0) processHop(events);
+  function handleHop(timeS, candidate) {
+    if (!isReady && timeS >= WARM_UP_S) {
+      isReady = true;
+      pendingEvents.push({ type: "ready" });
     }
+    if (candidate) handleCandidate(candidate);
+    if (noiseMonitor.isPenMasked(timeS, finder.getNoiseFloor()))
+      reportWarning("highNoiseLevel");
+  }
+
+  /** Takes a Float32Array of mono samples, of any length, and returns the events that it completes. */
+  function processFrame(samples) {
+    finder.processSamples(samples, handleHop);
+    const events = pendingEvents;
+    pendingEvents = [];
     return events;
   }
 
-  return {
-    processFrame,
-    getLevel: () => ({
-      peakDbfs: toDecibels(framePeakPower),
-      isNoisy: floorDbfs > NOISY_FLOOR_DBFS,
-    }),
-    requestOutput: () => true,
-  };
+  /** Call just before the app makes an output. Returns false if the app must not make it. */
+  function requestOutput(kind) {
+    const timeS = finder.getTimeS();
+    if (kind === "tick") return outputGuard.requestTick(timeS);
+    if (kind === "strongHaptic") outputGuard.expectStrongHaptic(timeS);
+    if (kind === "speech") outputGuard.expectSpeech(timeS);
+    if (kind === "touch" && outputGuard.expectTouch(timeS))
+      reportWarning("highNoiseLevel");
+    return true;
+  }
+
+  function getLevel() {
+    return {
+      peakDbfs: finder.getRecentPeakDbfs(),
+      isNoisy: noiseMonitor.isNoisy(finder.getTimeS(), finder.getNoiseFloor()),
+    };
+  }
+
+  return { processFrame, requestOutput, getLevel };
 }

@@ -13,12 +13,24 @@ export function clamp(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
-export function getSum(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function getMedian(values) {
   const sorted = new Float64Array(values).sort();
   const middle = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+export function getMean(values) {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index];
+  return sum / values.length;
+}
+
+export function getMax(values) {
+  return Math.max(...values);
+}
+
+/** Mean absolute deviation from the median. A common offset does not change it. */
+export function getDeviation(values) {
+  const median = getMedian(values);
+  return getMean(values.map((value) => Math.abs(value - median)));
 }

@@ -1,0 +1,139 @@
+import {
+  CLOSE_MISMATCH,
+  compareSounds,
+  createClickMemory,
+} from "./clickMemory";
+import { WARM_UP_S } from "./config";
+import { createLevelGate } from "./levelGate";
+import {
+  scoreProminence,
+  scoreSteadyNoise,
+  scoreTransient,
+} from "./shapeScore";
+
+// Clicks 30 ms apart both count, and each onset can be off by one hop.
+const MIN_INTERVAL_S = 0.025;
+// Inside `refractoryMs` a candidate is more likely part of the last click's reverberation.
+const REFRACTORY_PENALTY = 14;
+// Inside `refractoryMs`, a candidate this much weaker than the last click is its echo.
+const ECHO_DROP_DB = 7.5;
+// An echo follows every click. If the last click had none, only a much weaker candidate is one.
+const UNEXPECTED_ECHO_DROP_DB = 12;
+// Longer than a change of grip. After such a pause the next sound is less likely to be the pen.
+const PAUSE_S = 1.2;
+const PAUSE_PENALTY = 9;
+// How far under the gate a click that matches the earlier ones still counts.
+const GATE_TOLERANCE_DB = 6;
+// The phone's speaker is close to its microphone, so a spoken consonant can score a little above 0.
+const MIN_SCORE_DURING_SPEECH = 8;
+// This many similar transients in a row, faster than a clock ticks, are a pen that is not being counted.
+const SERIES_LENGTH = 3;
+const MAX_SERIES_INTERVAL_S = 0.9;
+
+/**
+ * Decides what each candidate is. A decision's `outcome` is "click", or the reason why it is none: "warmUp",
+ * "bounce", "echo", "belowGate", "lowScore" or "ownOutput".
+ */
+export function createClickClassifier({ config, penProfile }) {
+  const gate = createLevelGate({ minPeakDbfs: config.minPeakDbfs, penProfile });
+  const memory = createClickMemory();
+  let lastClick = null;
+  let isEchoExpected = true;
+  let hasHeardEcho = true;
+  let rejectedSeries = [];
+
+  /** How much weaker the candidate is by every measure: peak and level of the last click, and typical level. */
+  function measureDropDb(candidate, match) {
+    return Math.min(
+      lastClick.peakDbfs - candidate.peakDbfs,
+      lastClick.envelope.levelDb - candidate.envelope.levelDb,
+      -match.levelOffsetDb,
+    );
+  }
+
+  function collectEvidence(candidate) {
+    const intervalS = lastClick ? candidate.timeS - lastClick.timeS : Infinity;
+    const isInRefractory = intervalS < config.refractoryMs / 1000;
+    const isAfterPause = lastClick !== null && intervalS > PAUSE_S;
+    const match = memory.compareCandidate(candidate);
+    const isolationDb = memory.measureIsolationDb(candidate);
+    const gateMarginDb = candidate.peakDbfs - gate.gateDbfs;
+    const transientScore = scoreTransient(candidate);
+    const score =
+      transientScore +
+      scoreProminence({ isolationDb, gateMarginDb }) +
+      scoreSteadyNoise(candidate, isolationDb) +
+      (match ? match.score : gate.scoreProfileMatch(candidate)) -
+      (isInRefractory ? REFRACTORY_PENALTY : 0) -
+      (isAfterPause ? PAUSE_PENALTY : 0);
+    const dropDb = isInRefractory ? measureDropDb(candidate, match) : 0;
+    const penLevelDb = candidate.envelope.levelDb - (match?.levelOffsetDb ?? 0);
+    return {
+      score,
+      transientScore,
+      match,
+      penLevelDb,
+      isolationDb,
+      gateMarginDb,
+      dropDb,
+      intervalS,
+      isInRefractory,
+      isAfterPause,
+    };
+  }
+
+  function decideOutcome(candidate, evidence, outputs) {
+    const { score, match, gateMarginDb, dropDb, intervalS } = evidence;
+    if (candidate.timeS < WARM_UP_S) return "warmUp";
+    if (intervalS < MIN_INTERVAL_S) return "bounce";
+    if (dropDb > (isEchoExpected ? ECHO_DROP_DB : UNEXPECTED_ECHO_DROP_DB))
+      return "echo";
+    if (gateMarginDb < (match ? -GATE_TOLERANCE_DB : 0)) return "belowGate";
+    if (score <= 0) return "lowScore";
+    const isCloseMatch = match !== null && match.mismatch < CLOSE_MISMATCH;
+    const canBeOutput =
+      outputs.isDuringImpact ||
+      (outputs.isDuringSpeech && score < MIN_SCORE_DURING_SPEECH);
+    return canBeOutput && !isCloseMatch ? "ownOutput" : "click";
+  }
+
+  function recordClick(candidate) {
+    memory.addClick(candidate);
+    lastClick = candidate;
+    isEchoExpected = hasHeardEcho;
+    hasHeardEcho = false;
+    rejectedSeries = [];
+  }
+
+  /** Returns whether the rejected transient `candidate` completes a series. */
+  function extendRejectedSeries(candidate) {
+    const isContinuation =
+      rejectedSeries.length > 0 &&
+      candidate.timeS - rejectedSeries.at(-1).timeS < MAX_SERIES_INTERVAL_S &&
+      compareSounds(candidate, rejectedSeries).mismatch < CLOSE_MISMATCH;
+    rejectedSeries = isContinuation
+      ? [...rejectedSeries, candidate].slice(-SERIES_LENGTH)
+      : [candidate];
+    return rejectedSeries.length === SERIES_LENGTH;
+  }
+
+  /** `outputs` says which of the app's own outputs may be sounding. */
+  function classifyCandidate(candidate, outputs) {
+    const evidence = collectEvidence(candidate);
+    const outcome = decideOutcome(candidate, evidence, outputs);
+    if (outcome === "click") recordClick(candidate);
+    if (outcome === "echo" && evidence.transientScore > 0) hasHeardEcho = true;
+
+    const isRejectedTransient =
+      (outcome === "belowGate" || outcome === "lowScore") &&
+      evidence.transientScore > 0;
+    const isUncountedSeries =
+      isRejectedTransient && extendRejectedSeries(candidate);
+    // The memory may hold another sound than the pen's. Adding the series ends that lock-out.
+    if (isUncountedSeries && outcome === "lowScore" && lastClick)
+      memory.addClick(candidate);
+    return { candidate, evidence, outputs, outcome, isUncountedSeries };
+  }
+
+  return { classifyCandidate };
+}
