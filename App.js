@@ -5,8 +5,8 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { DirectionProvider } from "./components/App/DirectionProvider";
 import { ErrorFallback } from "./components/App/ErrorFallback";
+import { LocaleProvider } from "./components/App/LocaleProvider";
 import { TouchReporter } from "./components/App/TouchReporter";
 import { UnreadableDataDialog } from "./components/App/UnreadableDataDialog";
 import { RuntimeContext } from "./context/RuntimeContext";
@@ -32,7 +32,7 @@ export function App({ services }) {
       <I18nextProvider i18n={runtime.i18n}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <DirectionProvider>
+            <LocaleProvider>
               <StatusBar style="light" />
               <ErrorBoundary
                 FallbackComponent={ErrorFallback}
@@ -40,7 +40,7 @@ export function App({ services }) {
               >
                 <AppContent />
               </ErrorBoundary>
-            </DirectionProvider>
+            </LocaleProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </I18nextProvider>

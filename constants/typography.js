@@ -4,6 +4,19 @@ export const FONT_FAMILIES = {
   semibold: "Rubik_600SemiBold",
 };
 
+// The font file carries the weight. Android would look for a bold variant of it and fall back to Roboto.
+export const RUBIK_FONTS = {
+  regular: { fontFamily: FONT_FAMILIES.regular, fontWeight: "normal" },
+  medium: { fontFamily: FONT_FAMILIES.medium, fontWeight: "normal" },
+  semibold: { fontFamily: FONT_FAMILIES.semibold, fontWeight: "normal" },
+};
+
+export const SYSTEM_FONTS = {
+  regular: { fontWeight: "400" },
+  medium: { fontWeight: "600" },
+  semibold: { fontWeight: "700" },
+};
+
 export const FONT_SIZES = {
   caption: 14,
   label: 15,

@@ -56,6 +56,9 @@ const services = {
   storage: previewStorage,
   systemSettings: {
     ...systemSettings,
+    uses24HourClock: () =>
+      !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions()
+        .hour12,
     open: () =>
       alert(
         "A phone opens its settings here. In a browser, allow the microphone beside the address.",

@@ -4,10 +4,12 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useContext } from "react";
 
 import { APP_NAME } from "../constants/appInfo";
 import { COLORS } from "../constants/colors";
-import { FONT_FAMILIES, FONT_SIZES } from "../constants/typography";
+import { FONT_SIZES } from "../constants/typography";
+import { FontContext } from "../context/FontContext";
 import { useCounterLink } from "../hooks/shared/useCounterLink";
 import { useLocale } from "../hooks/shared/useLocale";
 import { useAppStore, useRuntime } from "../hooks/shared/useRuntime";
@@ -42,12 +44,6 @@ const SCREEN_OPTIONS = {
   headerBackButtonDisplayMode: "minimal",
   headerShadowVisible: false,
   headerTintColor: COLORS.text,
-  // The font file carries the weight. Android would look for a bold variant of it and fall back to Roboto.
-  headerTitleStyle: {
-    fontFamily: FONT_FAMILIES.semibold,
-    fontSize: FONT_SIZES.heading,
-    fontWeight: "normal",
-  },
 };
 
 const SUBSCREENS = [
@@ -77,6 +73,7 @@ const SUBSCREENS = [
 
 export function RootStack() {
   const { t, direction } = useLocale();
+  const fonts = useContext(FontContext);
   const { splashScreen } = useRuntime().services;
   const hasAcceptedNotice = useAppStore(
     "settings",
@@ -93,7 +90,11 @@ export function RootStack() {
       onReady={splashScreen.hide}
     >
       <Stack.Navigator
-        screenOptions={{ ...SCREEN_OPTIONS, headerBackTitle: t("common.back") }}
+        screenOptions={{
+          ...SCREEN_OPTIONS,
+          headerBackTitle: t("common.back"),
+          headerTitleStyle: { ...fonts.semibold, fontSize: FONT_SIZES.heading },
+        }}
       >
         {hasAcceptedNotice ? (
           <>

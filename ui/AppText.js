@@ -2,12 +2,9 @@ import { useContext } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { COLORS } from "../constants/colors";
-import {
-  FONT_FAMILIES,
-  FONT_SIZES,
-  MAX_FONT_SCALE,
-} from "../constants/typography";
+import { FONT_SIZES, MAX_FONT_SCALE } from "../constants/typography";
 import { DirectionContext } from "../context/DirectionContext";
+import { FontContext } from "../context/FontContext";
 
 export function AppText({
   size = "body",
@@ -17,6 +14,7 @@ export function AppText({
   style,
   ...props
 }) {
+  const fonts = useContext(FontContext);
   const writingDirection = useContext(DirectionContext);
   // React Native mirrors "left" under a right-to-left `direction`. The default follows the phone's language instead.
   const textAlign = isCentered ? "center" : "left";
@@ -25,12 +23,8 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles[size],
-        {
-          color,
-          fontFamily: FONT_FAMILIES[weight],
-          textAlign,
-          writingDirection,
-        },
+        fonts[weight],
+        { color, textAlign, writingDirection },
         style,
       ]}
       {...props}

@@ -4,7 +4,6 @@ import { APP_NAME, APP_VERSION } from "../../constants/appInfo";
 import { COLORS } from "../../constants/colors";
 import { SPACING } from "../../constants/spacing";
 import { useLocale } from "../../hooks/shared/useLocale";
-import { localizeDigits } from "../../i18n/digits";
 import { AppText } from "../../ui/AppText";
 import { ListCard } from "../../ui/Card";
 import { LinkRow } from "../../ui/ListRow";
@@ -14,7 +13,7 @@ import { SectionTitle } from "../../ui/SectionTitle";
 import { TopicCard } from "../shared/TopicCard";
 
 export function About({ onNavigate }) {
-  const { t, language } = useLocale();
+  const { t } = useLocale();
   return (
     <Screen>
       <View style={styles.identity}>
@@ -23,9 +22,7 @@ export function About({ onNavigate }) {
           {APP_NAME}
         </AppText>
         <AppText size="label" color={COLORS.textSecondary}>
-          {t("about.version", {
-            version: localizeDigits(APP_VERSION, language),
-          })}
+          {t("about.version", { version: APP_VERSION })}
         </AppText>
       </View>
       <ListCard>

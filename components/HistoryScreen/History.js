@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { SPACING } from "../../constants/spacing";
 import { useLocale } from "../../hooks/shared/useLocale";
 import { useActions, useAppStore } from "../../hooks/shared/useRuntime";
 import { Button } from "../../ui/Button";
@@ -19,7 +20,7 @@ function EmptyHistory({ keepHistory, onTurnOn }) {
       alwaysBounceVertical={false}
       contentContainerStyle={styles.empty}
     >
-      <Column>
+      <Column style={styles.emptyColumn}>
         {keepHistory ? (
           <EmptyState
             icon="time-outline"
@@ -123,4 +124,5 @@ export function History({ setHeaderButton }) {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, justifyContent: "center" },
+  emptyColumn: { gap: SPACING.lg },
 });

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   disc: {
     flex: 1,
     justifyContent: "center",
-    padding: SPACING.sm,
+    padding: SPACING.xs,
     borderRadius: RADII.full,
     backgroundColor: COLORS.surface,
   },

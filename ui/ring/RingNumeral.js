@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { COLORS } from "../../constants/colors";
+import { RUBIK_FONTS } from "../../constants/typography";
 import { useLocale } from "../../hooks/shared/useLocale";
 import { usePulse } from "../../hooks/shared/usePulse";
 import { AppText } from "../AppText";
@@ -12,7 +13,7 @@ const PULSE_SCALE = 0.07;
 // Shares of the ring's size.
 const MAX_FONT_SIZE = 0.28;
 const MAX_TEXT_WIDTH = 0.63;
-// Shares of the count's font size.
+// Shares of the count's font size. The widths are Rubik's, so every language uses it here.
 const TARGET_FONT_SIZE = 0.42;
 const DIGIT_WIDTH = 0.67;
 const SEPARATOR_WIDTH = 1;
@@ -40,16 +41,17 @@ export function RingNumeral({ ringSize, count, target }) {
   return (
     <Animated.View style={pulseStyle}>
       <AppText
-        weight="semibold"
         allowFontScaling={false}
-        style={[styles.digits, { fontSize, lineHeight }]}
+        style={[RUBIK_FONTS.semibold, styles.digits, { fontSize, lineHeight }]}
       >
         {formatNumber(count)}
         <AppText
-          weight="medium"
           color={COLORS.textSecondary}
           allowFontScaling={false}
-          style={{ fontSize: fontSize * TARGET_FONT_SIZE, lineHeight }}
+          style={[
+            RUBIK_FONTS.medium,
+            { fontSize: fontSize * TARGET_FONT_SIZE, lineHeight },
+          ]}
         >
           {` / ${formatNumber(target)}`}
         </AppText>
