@@ -1,11 +1,11 @@
-import { createCandidateFinder } from "./candidateFinder";
-import { createClickClassifier } from "./clickClassifier";
+import { createClickClassifier } from "./classification/clickClassifier";
 import { WARM_UP_S } from "./config";
-import { createDoubtMonitor } from "./doubtMonitor";
-import { createNoiseMonitor } from "./noiseMonitor";
+import { createCandidateFinder } from "./measurement/candidateFinder";
 import { createOutputGuard } from "./outputGuard";
-import { createRateMonitor } from "./rateMonitor";
-import { createStartMonitor } from "./startMonitor";
+import { createDoubtMonitor, reviewOverlap } from "./warnings/doubtMonitor";
+import { createNoiseMonitor } from "./warnings/noiseMonitor";
+import { createRateMonitor } from "./warnings/rateMonitor";
+import { createStartMonitor } from "./warnings/startMonitor";
 
 /**
  * Counts the clicks of one run of the microphone. docs/detector.md describes the method.
@@ -30,13 +30,17 @@ export function createClickDetector({
   const reportedWarnings = new Set();
   let pendingEvents = [];
   let isReady = false;
+  let hasSignalledWarning = false;
 
   /** Reports each warning once a run, so that the warning haptic cannot cause an endless series of them. */
   function reportWarning(warning) {
     if (warning === null || reportedWarnings.has(warning)) return;
     reportedWarnings.add(warning);
-    // The noise may be the ticks themselves.
-    if (warning === "highNoiseLevel") outputGuard.refuseTicks();
+    if (warning === "highNoiseLevel") {
+      // The noise may be the ticks, or the haptic and speech that signalled an earlier warning.
+      outputGuard.refuseTicks();
+      if (hasSignalledWarning) return;
+    }
     pendingEvents.push({ type: "warning", warning });
   }
 
@@ -47,6 +51,7 @@ export function createClickDetector({
     reportWarning(startMonitor.reviewClick(decision));
     reportWarning(rateMonitor.reviewClick(decision));
     reportWarning(doubtMonitor.reviewClick(decision));
+    reportWarning(reviewOverlap(decision));
     if (outputGuard.reviewClick(decision)) reportWarning("highNoiseLevel");
   }
 
@@ -61,15 +66,11 @@ export function createClickDetector({
         break;
       case "warmUp":
         outputGuard.reviewWarmUpSound(decision);
-        reportWarning(
-          startMonitor.reviewWarmUpSound(
-            decision,
-            outputGuard.isDuringHapticOrTouch(candidate.timeS),
-          ),
-        );
+        reportWarning(startMonitor.reviewWarmUpSound(decision));
         break;
       case "bounce":
         reportWarning(rateMonitor.reviewBounce(decision));
+        reportWarning(reviewOverlap(decision));
         break;
       case "echo":
         rateMonitor.recordEcho(decision);
@@ -86,7 +87,8 @@ export function createClickDetector({
       pendingEvents.push({ type: "ready" });
     }
     if (candidate) handleCandidate(candidate);
-    if (noiseMonitor.isPenMasked(timeS, finder.getNoiseFloor()))
+    const isPenMasked = noiseMonitor.isPenMasked(timeS, finder.getNoiseFloor());
+    if (isPenMasked && !outputGuard.getActiveOutputs(timeS).isDuringSpeech)
       reportWarning("highNoiseLevel");
   }
 
@@ -102,6 +104,8 @@ export function createClickDetector({
   function requestOutput(kind) {
     const timeS = finder.getTimeS();
     if (kind === "tick") return outputGuard.requestTick(timeS);
+    if (kind !== "touch" && reportedWarnings.size > 0)
+      hasSignalledWarning = true;
     if (kind === "strongHaptic") outputGuard.expectStrongHaptic(timeS);
     if (kind === "speech") outputGuard.expectSpeech(timeS);
     if (kind === "touch" && outputGuard.expectTouch(timeS))

@@ -2,14 +2,14 @@ import {
   CLOSE_MISMATCH,
   compareSounds,
   KNOWN_PEN_CLICK_COUNT,
-} from "./clickMemory";
+} from "./classification/clickMemory";
 
 // How long after its request an output can sound: up to 200 ms of latency, 100 ms of audio that was recorded
 // but not yet delivered, and the output's own length.
 const TICK_WINDOW_S = 0.35;
 const STRONG_HAPTIC_WINDOW_S = 0.6;
 // The end of an utterance is not reported. This covers the longest one that is spoken during a sure count.
-const SPEECH_WINDOW_S = 4;
+const SPEECH_WINDOW_S = 5;
 // A finger sounds before its touch event, and that audio may arrive before or after the event.
 const TOUCH_MARGIN_S = 0.15;
 // A probe tick further under the gate than this cannot be counted.
@@ -99,6 +99,7 @@ export function createOutputGuard() {
 
   function resemblesProbe(candidate, match) {
     if (probeSounds.length === 0) return false;
+    if (!match) return true;
     return (
       compareSounds(candidate, probeSounds).spectrumDistanceDb -
         match.spectrumDistanceDb <
@@ -122,11 +123,10 @@ export function createOutputGuard() {
     expectSpeech,
     expectTouch,
     getActiveOutputs: (timeS) => ({
+      isDuringTick: timeS <= tickEndS,
       isDuringImpact: isDuringImpact(timeS),
       isDuringSpeech: timeS <= speechEndS,
     }),
-    isDuringHapticOrTouch: (timeS) =>
-      timeS <= tickEndS || isDuringImpact(timeS),
     refuseTicks,
     reviewWarmUpSound,
     reviewClick,

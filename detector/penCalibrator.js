@@ -1,13 +1,13 @@
+import { getProfileDistanceDb } from "./classification/levelGate";
 import { createClickDetector } from "./clickDetector";
 import { DETECTOR_CONFIGS } from "./config";
-import { getProfileDistanceDb } from "./levelGate";
-import { getDeviation, getMean, getMedian, toDecibels } from "./math";
+import { getDeviation, getMedian, toDecibels } from "./math";
 
 export const CALIBRATION_CLICK_COUNT = 10;
 
 // Closer to the noise than this, the profile would describe the room as much as the pen.
 const MIN_SIGNAL_TO_NOISE_DB = 10;
-// Clicks of one pen at one distance vary less than this in level and in spectrum.
+// Clicks of one pen at one distance vary less than this in level and in spectrum, apart from a few odd ones.
 const MAX_LEVEL_DEVIATION_DB = 6;
 const MAX_SPECTRUM_DEVIATION_DB = 6;
 
@@ -34,7 +34,7 @@ function areClicksConsistent(clicks, penProfile) {
   return (
     getDeviation(clicks.map(({ peakDbfs }) => peakDbfs)) <=
       MAX_LEVEL_DEVIATION_DB &&
-    getMean(clicks.map((click) => getProfileDistanceDb(click, penProfile))) <=
+    getMedian(clicks.map((click) => getProfileDistanceDb(click, penProfile))) <=
       MAX_SPECTRUM_DEVIATION_DB
   );
 }

@@ -1,5 +1,6 @@
+import { HOP_S } from "../config";
+import { getMax, toDecibels } from "../math";
 import { createBandAnalyzer } from "./bandAnalyzer";
-import { HOP_S } from "./config";
 import {
   createEnvelope,
   LOOKAHEAD_HOPS,
@@ -10,9 +11,9 @@ import {
   BACKGROUND_RANGE,
   measureEnvelopeFeatures,
   measureRiseDb,
+  WIDEBAND_TAIL_RANGE,
 } from "./envelopeFeatures";
 import { createHopMeter } from "./hopMeter";
-import { getMax, toDecibels } from "./math";
 import { createSlidingWindow } from "./slidingWindow";
 
 // The lookahead, and the noise window before the onset. No older audio is needed.
@@ -23,6 +24,8 @@ const FIRST_ONSET_HOP = -BACKGROUND_RANGE[0];
 // its level, and describing all of them would exceed the CPU budget.
 const PULSE_TRAIN_RISE_DB = 4;
 const PULSE_TRAIN_STEP_HOPS = 50;
+// After a step in the DC offset the signal stays this flat, in power relative to the step. No sound does.
+const FLAT_TAIL_RATIO = 1e-5;
 
 /** Finds the onsets in a stream of samples, and describes each as a candidate for a click. */
 export function createCandidateFinder({ sampleRate, thresholdFactor }) {
@@ -58,6 +61,15 @@ export function createCandidateFinder({ sampleRate, thresholdFactor }) {
     };
   }
 
+  function isOffsetStep() {
+    const precedingIndex = bufferedCount - (LOOKAHEAD_HOPS + 1) * hopLength;
+    const step = buffer[bufferedCount - 1] - buffer[precedingIndex];
+    return (
+      getMax(wideband.getPowers(WIDEBAND_TAIL_RANGE)) <
+      FLAT_TAIL_RATIO * step * step
+    );
+  }
+
   function findCandidate() {
     const onsetHop = hopCount - LOOKAHEAD_HOPS;
     if (onsetHop < FIRST_ONSET_HOP || onsetHop - lastOnsetHop < ONSET_GAP_HOPS)
@@ -65,7 +77,7 @@ export function createCandidateFinder({ sampleRate, thresholdFactor }) {
     const peakDelay =
       highPass.findPeakDelay(thresholdFactor) ??
       treble.findPeakDelay(thresholdFactor);
-    if (peakDelay === null) return null;
+    if (peakDelay === null || isOffsetStep()) return null;
     const isPulseTrain =
       Math.max(measureRiseDb(highPass), measureRiseDb(treble)) <
       PULSE_TRAIN_RISE_DB;

@@ -1,10 +1,13 @@
 import {
-  CLOSE_MISMATCH,
   compareSounds,
   FOREIGN_SPECTRUM_DB,
-} from "./clickMemory";
-import { WARM_UP_S } from "./config";
-import { CLEAR_TRANSIENT_SCORE, FULL_ISOLATION_DB } from "./shapeScore";
+  isCloseMatch,
+} from "../classification/clickMemory";
+import {
+  CLEAR_TRANSIENT_SCORE,
+  FULL_ISOLATION_DB,
+} from "../classification/shapeScore";
+import { WARM_UP_S } from "../config";
 
 // Dialling that began in the warm-up continues within this time.
 const CONTINUATION_S = 1.5;
@@ -35,27 +38,20 @@ function isFirstClickForeign([firstClick, ...laterClicks]) {
   );
 }
 
-function isCloseMatch(candidate, references) {
-  return (
-    references.length > 0 &&
-    compareSounds(candidate, references).mismatch < CLOSE_MISMATCH
-  );
-}
-
 /** Reviews the start of a run, when the pen's sound is not yet known. Both methods return a warning or null. */
 export function createStartMonitor() {
   const warmUpSounds = [];
   const firstClicks = [];
 
-  /** `isDuringHapticOrTouch` says that the sound may be the probe tick or a touch. */
-  function reviewWarmUpSound({ candidate, evidence }, isDuringHapticOrTouch) {
+  function reviewWarmUpSound({ candidate, evidence, outputs }) {
     if (evidence.transientScore <= 0 || evidence.gateMarginDb < 0) return null;
     const isClick =
       evidence.transientScore > CLEAR_TRANSIENT_SCORE &&
       (evidence.isolationDb >= FULL_ISOLATION_DB ||
         isCloseMatch(candidate, warmUpSounds));
     warmUpSounds.push(candidate);
-    return isClick && !isDuringHapticOrTouch ? "interrupted" : null;
+    const canBeOutput = outputs.isDuringTick || outputs.isDuringImpact;
+    return isClick && !canBeOutput ? "interrupted" : null;
   }
 
   function reviewClick({ candidate }) {

@@ -1,11 +1,9 @@
-import {
-  CLOSE_MISMATCH,
-  compareSounds,
-  createClickMemory,
-} from "./clickMemory";
-import { WARM_UP_S } from "./config";
+import { WARM_UP_S } from "../config";
+import { CLOSE_MISMATCH, createClickMemory, isCloseMatch } from "./clickMemory";
 import { createLevelGate } from "./levelGate";
 import {
+  CLEAR_TRANSIENT_SCORE,
+  isSharp,
   scoreProminence,
   scoreSteadyNoise,
   scoreTransient,
@@ -15,10 +13,9 @@ import {
 const MIN_INTERVAL_S = 0.025;
 // Inside `refractoryMs` a candidate is more likely part of the last click's reverberation.
 const REFRACTORY_PENALTY = 14;
-// Inside `refractoryMs`, a candidate this much weaker than the last click is its echo.
-const ECHO_DROP_DB = 7.5;
-// An echo follows every click. If the last click had none, only a much weaker candidate is one.
-const UNEXPECTED_ECHO_DROP_DB = 12;
+// Inside `refractoryMs`, a candidate this much weaker than the last click is its echo. An echo follows every click,
+// so the limit depends on whether the click before had one.
+const ECHO_DROP_DB = { expected: 5, unknown: 7.5, unexpected: 12 };
 // Longer than a change of grip. After such a pause the next sound is less likely to be the pen.
 const PAUSE_S = 1.2;
 const PAUSE_PENALTY = 9;
@@ -37,9 +34,10 @@ const MAX_SERIES_INTERVAL_S = 0.9;
 export function createClickClassifier({ config, penProfile }) {
   const gate = createLevelGate({ minPeakDbfs: config.minPeakDbfs, penProfile });
   const memory = createClickMemory();
+  const warmUpClicks = [];
   let lastClick = null;
-  let isEchoExpected = true;
-  let hasHeardEcho = true;
+  let echoDropDb = ECHO_DROP_DB.unknown;
+  let hasHeardEcho = false;
   let rejectedSeries = [];
 
   /** How much weaker the candidate is by every measure: peak and level of the last click, and typical level. */
@@ -82,35 +80,49 @@ export function createClickClassifier({ config, penProfile }) {
     };
   }
 
+  /** Until a click has been counted, the pen is known only from dialling in the warm-up. */
+  function isKnownPenSound(candidate, match) {
+    return match
+      ? match.mismatch < CLOSE_MISMATCH
+      : isCloseMatch(candidate, warmUpClicks);
+  }
+
   function decideOutcome(candidate, evidence, outputs) {
     const { score, match, gateMarginDb, dropDb, intervalS } = evidence;
     if (candidate.timeS < WARM_UP_S) return "warmUp";
     if (intervalS < MIN_INTERVAL_S) return "bounce";
-    if (dropDb > (isEchoExpected ? ECHO_DROP_DB : UNEXPECTED_ECHO_DROP_DB))
-      return "echo";
+    if (dropDb > echoDropDb) return "echo";
     if (gateMarginDb < (match ? -GATE_TOLERANCE_DB : 0)) return "belowGate";
     if (score <= 0) return "lowScore";
-    const isCloseMatch = match !== null && match.mismatch < CLOSE_MISMATCH;
     const canBeOutput =
       outputs.isDuringImpact ||
       (outputs.isDuringSpeech && score < MIN_SCORE_DURING_SPEECH);
-    return canBeOutput && !isCloseMatch ? "ownOutput" : "click";
+    return canBeOutput && !isKnownPenSound(candidate, match)
+      ? "ownOutput"
+      : "click";
   }
 
   function recordClick(candidate) {
     memory.addClick(candidate);
+    if (lastClick)
+      echoDropDb = hasHeardEcho
+        ? ECHO_DROP_DB.expected
+        : ECHO_DROP_DB.unexpected;
     lastClick = candidate;
-    isEchoExpected = hasHeardEcho;
     hasHeardEcho = false;
     rejectedSeries = [];
+  }
+
+  function recordWarmUpSound(candidate, { isDuringTick, isDuringImpact }) {
+    memory.addWarmUpSound(candidate);
+    if (!isDuringTick && !isDuringImpact) warmUpClicks.push(candidate);
   }
 
   /** Returns whether the rejected transient `candidate` completes a series. */
   function extendRejectedSeries(candidate) {
     const isContinuation =
-      rejectedSeries.length > 0 &&
-      candidate.timeS - rejectedSeries.at(-1).timeS < MAX_SERIES_INTERVAL_S &&
-      compareSounds(candidate, rejectedSeries).mismatch < CLOSE_MISMATCH;
+      isCloseMatch(candidate, rejectedSeries) &&
+      candidate.timeS - rejectedSeries.at(-1).timeS < MAX_SERIES_INTERVAL_S;
     rejectedSeries = isContinuation
       ? [...rejectedSeries, candidate].slice(-SERIES_LENGTH)
       : [candidate];
@@ -121,17 +133,22 @@ export function createClickClassifier({ config, penProfile }) {
   function classifyCandidate(candidate, outputs) {
     const evidence = collectEvidence(candidate);
     const outcome = decideOutcome(candidate, evidence, outputs);
+    const isTransient = evidence.transientScore > 0;
     if (outcome === "click") recordClick(candidate);
-    if (outcome === "echo" && evidence.transientScore > 0) hasHeardEcho = true;
+    if (outcome === "echo" && isTransient) hasHeardEcho = true;
+    if (outcome === "warmUp" && evidence.transientScore > CLEAR_TRANSIENT_SCORE)
+      recordWarmUpSound(candidate, outputs);
 
-    const isRejectedTransient =
-      (outcome === "belowGate" || outcome === "lowScore") &&
-      evidence.transientScore > 0;
+    const isRejected = outcome === "belowGate" || outcome === "lowScore";
     const isUncountedSeries =
-      isRejectedTransient && extendRejectedSeries(candidate);
+      isRejected && isSharp(candidate) && extendRejectedSeries(candidate);
     // The memory may hold another sound than the pen's. Adding the series ends that lock-out.
-    if (isUncountedSeries && outcome === "lowScore" && lastClick)
-      memory.addClick(candidate);
+    const isLockedOut =
+      isUncountedSeries &&
+      isTransient &&
+      outcome === "lowScore" &&
+      lastClick !== null;
+    if (isLockedOut) memory.addClick(candidate);
     return { candidate, evidence, outputs, outcome, isUncountedSeries };
   }
 

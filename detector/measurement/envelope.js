@@ -1,4 +1,4 @@
-import { getMedian, MIN_POWER } from "./math";
+import { getMedian, MIN_POWER } from "../math";
 import { createSlidingWindow } from "./slidingWindow";
 
 // An onset is judged 36 ms later. With one frame of buffering, the event follows the click within 60 ms.

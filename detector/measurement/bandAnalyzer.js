@@ -1,6 +1,6 @@
 import FFT from "fft.js";
 
-import { MIN_POWER } from "./math";
+import { MIN_POWER } from "../math";
 
 // About the length of a click: 256 samples at 44.1 and 48 kHz.
 const WINDOW_S = 0.0053;

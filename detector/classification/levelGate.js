@@ -1,4 +1,4 @@
-import { getDeviation, toDecibels } from "./math";
+import { getDeviation, toDecibels } from "../math";
 import { scoreTerm } from "./shapeScore";
 
 // A pen this far above `minPeakDbfs` needs no lower gate, which would only admit more stray sounds.

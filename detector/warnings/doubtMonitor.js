@@ -2,8 +2,11 @@ import {
   FOREIGN_SPECTRUM_DB,
   KNOWN_PEN_CLICK_COUNT,
   NEUTRAL_MISMATCH,
-} from "./clickMemory";
-import { CLEAR_TRANSIENT_SCORE, FULL_ISOLATION_DB } from "./shapeScore";
+} from "../classification/clickMemory";
+import {
+  CLEAR_TRANSIENT_SCORE,
+  FULL_ISOLATION_DB,
+} from "../classification/shapeScore";
 
 // Scores between these are too close to 0 to trust. The range is wider for a rejected candidate, because noise
 // lowers a real click's score.
@@ -92,6 +95,7 @@ function reviewPair(rejection, click) {
 
   const isNearMiss =
     !isSureRejection(rejection) && deficitDb < MAX_CLICK_DEFICIT_DB;
+  if (isNearMiss && rejection.outcome === "ownOutput") return "highNoiseLevel";
   if (isNearMiss || isFaintPenClick(rejection.evidence))
     return getLikelyWarning(rejection.evidence);
 
@@ -110,13 +114,20 @@ function reviewPair(rejection, click) {
     : null;
 }
 
+/** Returns a warning or null. A haptic's buzz that starts during a click or its bounce can hide the next click. */
+export function reviewOverlap({ evidence, outputs }) {
+  return outputs.isDuringImpact && evidence.transientScore < 0
+    ? "highNoiseLevel"
+    : null;
+}
+
 /** Finds the decisions that may have been wrong. Both methods return a warning or null. */
 export function createDoubtMonitor() {
   let lastClick = null;
   let rejections = [];
 
   function reviewRejection(rejection) {
-    const { candidate, evidence, isUncountedSeries } = rejection;
+    const { candidate, evidence, outputs, isUncountedSeries } = rejection;
     rejections = rejections.filter(
       (earlier) =>
         candidate.timeS - earlier.candidate.timeS <= DIALLING_MARGIN_S,

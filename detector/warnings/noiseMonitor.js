@@ -1,4 +1,4 @@
-import { toPower } from "./math";
+import { toPower } from "../math";
 
 // Steady noise above this level hides a pen that is held at arm's length.
 const NOISY_FLOOR_POWER = toPower(-45);

@@ -1,4 +1,4 @@
-import { MIN_POWER } from "./math";
+import { MIN_POWER } from "../math";
 
 const CUTOFF_HZ = 2000;
 // Enough samples to estimate a hop's unfiltered power, at a fraction of the cost of all of them.
@@ -38,7 +38,7 @@ export function createHopMeter(sampleRate, hopLength) {
 
   /** Returns null, and keeps the filter's state, if a sample is not finite. */
   function measureHop(samples, startIndex) {
-    // This loop is half of the detector's CPU time without a JIT, so it uses
+    // This loop is a third of the detector's CPU time without a JIT, so it uses
     // only locals, and the filter's gain is applied after it.
     const { a1, a2 } = filter;
     let { input1, slope1, output1, output2 } = filter;
@@ -56,8 +56,8 @@ export function createHopMeter(sampleRate, hopLength) {
         maxSquare = square;
         peakIndex = index;
       }
-      squareSum = squareSum + square;
-      lagSum = lagSum + output * output1;
+      squareSum += square;
+      lagSum += output * output1;
       input1 = input;
       slope1 = slope;
       output2 = output1;
@@ -77,7 +77,7 @@ export function createHopMeter(sampleRate, hopLength) {
     return {
       power: (gain * gain * squareSum) / hopLength + MIN_POWER,
       treblePower: (gain * gain * trebleSum) / hopLength + MIN_POWER,
-      widebandPower: measureWidebandPower(samples, startIndex),
+      widebandPower: measureWidebandPower(samples, startIndex) + MIN_POWER,
       peakPower: gain * gain * maxSquare,
       peakOffset: peakIndex - startIndex,
     };

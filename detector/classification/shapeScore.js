@@ -1,4 +1,4 @@
-import { clamp } from "./math";
+import { clamp } from "../math";
 
 // Each term gives `weight` points per decibel between `min` and `max`. The limits keep one extreme feature from
 // outweighing the others.
@@ -9,10 +9,16 @@ const RISE = { weight: 0.35, min: -Infinity, max: 35 };
 const EARLY_DECAY = { weight: 0.55, min: -Infinity, max: 16 };
 // Even a long click is over after 25 ms; crockery and music ring on.
 const LATE_DECAY = { weight: 0.75, min: -Infinity, max: 20 };
+// A beep out of silence has an ideal rise, which must not make up for no decay at all.
+const MIN_DECAY_DB = 7;
+const DECAY_SHORTFALL = { weight: -2, min: 0, max: MIN_DECAY_DB };
 // A vowel follows a consonant, mostly below the high-pass filter.
 const WIDEBAND_DECAY = { weight: 0.6, min: -25, max: 9 };
 // A knock or a footstep brings its own low-frequency tail.
 const THUD = { weight: -1.6, min: -5, max: 7 };
+// A sound that stops abruptly ends in a click of its own.
+const MAX_BACKGROUND_DROP_DB = 20;
+const EXCESS_BACKGROUND_DROP = { weight: -1.5, min: 0, max: 20 };
 // One crackle of a rustle is no louder than those before it.
 export const FULL_ISOLATION_DB = 12;
 const ISOLATION = { weight: 1.3, min: -15, max: FULL_ISOLATION_DB };
@@ -37,14 +43,27 @@ export function scoreTerm({ weight, min, max }, valueDb) {
 
 /** Scores the candidate's own rise and decay. */
 export function scoreTransient({ envelope }) {
+  const decayDb = Math.max(envelope.earlyDecayDb, envelope.lateDecayDb);
   return (
     TRANSIENT_OFFSET +
     scoreTerm(RISE, envelope.riseDb) +
     scoreTerm(EARLY_DECAY, envelope.earlyDecayDb) +
     scoreTerm(LATE_DECAY, envelope.lateDecayDb) +
+    scoreTerm(DECAY_SHORTFALL, MIN_DECAY_DB - decayDb) +
+    scoreTerm(
+      EXCESS_BACKGROUND_DROP,
+      envelope.backgroundDropDb - MAX_BACKGROUND_DROP_DB,
+    ) +
     scoreTerm(WIDEBAND_DECAY, envelope.widebandDecayDb) +
     scoreTerm(THUD, envelope.thudDb)
   );
+}
+
+/** Whether the candidate is a transient apart from any thud, which a pen on a table also makes. */
+export function isSharp(candidate) {
+  const { thudDb } = candidate.envelope;
+  const thudPenalty = scoreTerm(THUD, -Infinity) - scoreTerm(THUD, thudDb);
+  return scoreTransient(candidate) + thudPenalty > 0;
 }
 
 /** Returns 0 for a candidate well above both recent noise and the gate, and less for any other. */

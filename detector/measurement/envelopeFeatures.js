@@ -1,5 +1,5 @@
+import { getMax, getMean, getMedian, toDecibels } from "../math";
 import { PEAK_HOPS } from "./envelope";
-import { getMax, getMean, getMedian, toDecibels } from "./math";
 
 // Ranges of hops, [start, end), counted from the onset.
 export const HISTORY_RANGE = [-250, -2];
@@ -8,7 +8,7 @@ const PRECEDING_RANGE = [-8, -1];
 const PEAK_RANGE = [-1, PEAK_HOPS];
 const EARLY_TAIL_RANGE = [3, 7];
 const LATE_TAIL_RANGE = [8, 17];
-const WIDEBAND_TAIL_RANGE = [5, 17];
+export const WIDEBAND_TAIL_RANGE = [5, 17];
 const CONTOUR_RANGE = [2, 14];
 
 // Steady noise rarely doubles its power over the tail, so twice its power is not the candidate's.
@@ -57,7 +57,8 @@ export function measureEnvelopeFeatures({ highPass, treble, wideband }) {
   }
 
   const tailPower = getMean(wideband.getPowers(WIDEBAND_TAIL_RANGE));
-  const backgroundPower = getMean(wideband.getPowers(BACKGROUND_RANGE));
+  const backgroundPowers = wideband.getPowers(BACKGROUND_RANGE);
+  const backgroundPower = getMean(backgroundPowers);
   const steadyPower = Math.min(backgroundPower, wideband.getNoiseFloor());
 
   return {
@@ -71,6 +72,8 @@ export function measureEnvelopeFeatures({ highPass, treble, wideband }) {
       levelDb - toDecibels(tailPower - STEADY_NOISE_FACTOR * steadyPower),
     thudDb:
       toDecibels(tailPower - VOICE_GROWTH_FACTOR * backgroundPower) - levelDb,
+    backgroundDropDb:
+      toDecibels(getMedian(backgroundPowers)) - toDecibels(tailPower),
     contourPowers: measureContour(highPass),
     noisePower: getMedian(highPass.getPowers(PRECEDING_RANGE)),
     historyPowers: highPass.getPowers(HISTORY_RANGE),

@@ -1,6 +1,6 @@
-import { LOOKAHEAD_HOPS, PEAK_HOPS } from "./envelope";
-import { HISTORY_RANGE } from "./envelopeFeatures";
-import { getMax, getMedian, toDecibels } from "./math";
+import { getMax, getMedian, toDecibels } from "../math";
+import { LOOKAHEAD_HOPS, PEAK_HOPS } from "../measurement/envelope";
+import { HISTORY_RANGE } from "../measurement/envelopeFeatures";
 import { scoreTerm } from "./shapeScore";
 import { getContourDistanceDb, getSpectrumDistanceDb } from "./soundDistance";
 
@@ -67,9 +67,17 @@ export function compareSounds(candidate, references) {
   };
 }
 
+export function isCloseMatch(candidate, references) {
+  return (
+    references.length > 0 &&
+    compareSounds(candidate, references).mismatch < CLOSE_MISMATCH
+  );
+}
+
 /** The latest counted clicks of a run. */
 export function createClickMemory() {
   const clicks = [];
+  const warmUpSounds = [];
 
   function addClick(candidate) {
     clicks.push(candidate);
@@ -79,7 +87,7 @@ export function createClickMemory() {
   /** The candidate's level over the loudest hop of the last 0.5 s that was not part of a click. */
   function measureIsolationDb({ onsetHop, envelope }) {
     const powers = envelope.historyPowers.slice();
-    for (const click of clicks) {
+    for (const click of [...warmUpSounds, ...clicks]) {
       const clickIndex = click.onsetHop - onsetHop - HISTORY_RANGE[0];
       const endIndex = clickIndex + LOOKAHEAD_HOPS;
       if (endIndex > 0)
@@ -90,6 +98,8 @@ export function createClickMemory() {
 
   return {
     addClick,
+    /** A click-like sound in the warm-up is no reference, but no noise either. */
+    addWarmUpSound: (candidate) => warmUpSounds.push(candidate),
     measureIsolationDb,
     /** Returns null until a click has been added. */
     compareCandidate: (candidate) =>
