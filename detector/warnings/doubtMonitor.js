@@ -127,7 +127,7 @@ export function createDoubtMonitor() {
   let rejections = [];
 
   function reviewRejection(rejection) {
-    const { candidate, evidence, outputs, isUncountedSeries } = rejection;
+    const { candidate, evidence, isUncountedSeries } = rejection;
     rejections = rejections.filter(
       (earlier) =>
         candidate.timeS - earlier.candidate.timeS <= DIALLING_MARGIN_S,

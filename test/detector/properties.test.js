@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { renderEvenClicks, runDetector } from "../support/audio/detection";
 import { renderSpeech } from "../support/audio/disturbances";

@@ -1,6 +1,6 @@
 import { mixSound, renderClick, renderNoise } from "./synthesis";
 
-/** Renders a recipe of test/fixtures/detector/vectors.json. DetectorVectorTests.swift renders the same samples. */
+/** Renders a recipe of test/fixtures/detector/vectors.json. DetectorVector.swift renders the same samples. */
 export function renderVector({ sampleRate, durationS, noiseDbfs, sounds }) {
   const samples = renderNoise({ durationS, rmsDbfs: noiseDbfs, sampleRate });
   let seed = 1;
