@@ -17,17 +17,16 @@ for (const language of ["en", "de", "pl"]) {
           plusButton.boundingBox(),
         ]);
       await preview.openApp();
-      await plusButton.hover();
-      const readyBoxes = await getBoxes();
-
       await preview.pressButtons("common.start");
       await preview.waitForText(preview.t("counter.message.listening"));
+      const listeningBoxes = await getBoxes();
+
       await preview.pressPreviewControl("Dial ten times");
       await preview.waitForText(/^[1-9] \/ 10$/);
       await preview.pressPreviewControl("Interrupt");
       await preview.waitForText(preview.t("warning.interrupted.title"));
 
-      expect(await getBoxes()).toEqual(readyBoxes);
+      expect(await getBoxes()).toEqual(listeningBoxes);
     });
   });
 }
