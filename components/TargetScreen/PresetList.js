@@ -1,7 +1,7 @@
 import { memo, useCallback } from "react";
 import Sortable from "react-native-sortables";
 
-import { SPACING } from "../../constants/spacing";
+import { MIN_TOUCH_SIZE, SPACING } from "../../constants/spacing";
 import { useActivePreset } from "../../hooks/shared/useActivePreset";
 import { useActions } from "../../hooks/shared/useRuntime";
 import { PresetRow } from "./PresetRow";
@@ -36,6 +36,8 @@ export function PresetList({ presets, scrollRef, onSelect, onEdit }) {
       rowGap={SPACING.sm}
       customHandle
       dragActivationDelay={0}
+      // The default cancels a drag that moves 5 points before the next frame.
+      dragActivationFailOffset={MIN_TOUCH_SIZE}
       activeItemScale={1.03}
       inactiveItemOpacity={0.7}
       overDrag="vertical"

@@ -32,14 +32,16 @@ for (const language of ["en", "ar"]) {
         preview.t("preset.reorderNamed", { label: "Morning" }),
       );
 
-      await preview.dragElement(handle, { offsetY: 80 });
-      await page.mouse.up();
+      // The grid ignores a drag until it has measured its rows, and does not show when that is.
+      await expect(async () => {
+        await preview.dragElement(handle, { offsetY: 180 });
+        await page.mouse.up();
 
-      await expect(page.getByRole("radio")).toHaveText([
-        /Evening/,
-        /Morning/,
-        /Sunday/,
-      ]);
+        await expect(page.getByRole("radio")).toHaveText(
+          [/Evening/, /Sunday/, /Morning/],
+          { timeout: 3000 },
+        );
+      }).toPass({ timeout: 30_000 });
     });
   });
 }

@@ -20,7 +20,7 @@ const TWO_CLICKS = renderClicks(2);
 
 installFakeClock();
 
-/** The spec's rules in their plainest form. */
+/** The counter's rules in their plainest form. */
 function createModel() {
   const model = {
     count: 0,
