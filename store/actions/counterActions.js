@@ -2,6 +2,7 @@ import {
   changeCount,
   changeTarget,
   getCount,
+  getWarnings,
   raiseWarning,
   resetCounter,
 } from "../../counter/counter";
@@ -21,9 +22,11 @@ export function createCounterActions({ stores, haptics }) {
 
     const counter = stores.counter.getState();
     const count = getCount(counter);
+    const hasReachedTarget = delta > 0 && count === counter.target;
     if (count === previousCount) haptics.playLimit();
-    else if (delta > 0 && count === counter.target) haptics.playReached();
-    else haptics.playTick();
+    else if (!hasReachedTarget) haptics.playTick();
+    else if (getWarnings(counter).length > 0) haptics.playWarning();
+    else haptics.playReached();
   }
 
   return {

@@ -166,6 +166,17 @@ describe("haptics", () => {
     ]);
   });
 
+  test("warn when a doubtful count reaches the target", async () => {
+    const services = await renderListeningApp({
+      count: 9,
+      warnings: ["highNoiseLevel"],
+    });
+
+    await playClicks(services, 1);
+
+    expect(services.haptics.calls.at(-1)).toBe("playWarning");
+  });
+
   test("are light for minus at 0", async () => {
     const { haptics } = await renderCounter();
 
