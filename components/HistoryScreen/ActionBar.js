@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  action: { flexShrink: 1, paddingHorizontal: SPACING.md },
+  action: { flexShrink: 1, marginStart: "auto", paddingHorizontal: SPACING.md },
 });
