@@ -3,6 +3,7 @@ import { WARM_UP_S } from "./config";
 import { createCandidateFinder } from "./measurement/candidateFinder";
 import { createOutputGuard } from "./outputGuard";
 import { createDoubtMonitor, reviewOverlap } from "./warnings/doubtMonitor";
+import { createFeedbackMonitor } from "./warnings/feedbackMonitor";
 import { createNoiseMonitor } from "./warnings/noiseMonitor";
 import { createRateMonitor } from "./warnings/rateMonitor";
 import { createStartMonitor } from "./warnings/startMonitor";
@@ -24,6 +25,7 @@ export function createClickDetector({
   const classifier = createClickClassifier({ config, penProfile });
   const outputGuard = createOutputGuard();
   const doubtMonitor = createDoubtMonitor();
+  const feedbackMonitor = createFeedbackMonitor();
   const noiseMonitor = createNoiseMonitor();
   const rateMonitor = createRateMonitor();
   const startMonitor = createStartMonitor();
@@ -36,23 +38,23 @@ export function createClickDetector({
   function reportWarning(warning) {
     if (warning === null || reportedWarnings.has(warning)) return;
     reportedWarnings.add(warning);
-    if (warning === "highNoiseLevel") {
-      // The noise may be the ticks, or the haptic and speech that signalled an earlier warning.
-      outputGuard.refuseTicks();
-      if (hasSignalledWarning) return;
-    }
+    // Audible ticks may be the cause.
+    outputGuard.refuseTicks();
+    // The noise may be the haptic and speech that signalled an earlier warning.
+    if (warning === "highNoiseLevel" && hasSignalledWarning) return;
     pendingEvents.push({ type: "warning", warning });
   }
 
   function handleClick(decision) {
     pendingEvents.push({ type: "click", timeS: decision.candidate.timeS });
     onClick?.(decision.candidate);
+    outputGuard.recordClick(decision);
+    feedbackMonitor.recordClick(decision);
     noiseMonitor.recordClick(decision);
     reportWarning(startMonitor.reviewClick(decision));
     reportWarning(rateMonitor.reviewClick(decision));
     reportWarning(doubtMonitor.reviewClick(decision));
     reportWarning(reviewOverlap(decision));
-    if (outputGuard.reviewClick(decision)) reportWarning("highNoiseLevel");
   }
 
   function handleCandidate(candidate) {
@@ -87,6 +89,8 @@ export function createClickDetector({
       pendingEvents.push({ type: "ready" });
     }
     if (candidate) handleCandidate(candidate);
+    if (feedbackMonitor.isFeedbackConfirmed(timeS))
+      reportWarning("highNoiseLevel");
     const isPenMasked = noiseMonitor.isPenMasked(timeS, finder.getNoiseFloor());
     if (isPenMasked && !outputGuard.getActiveOutputs(timeS).isDuringSpeech)
       reportWarning("highNoiseLevel");
@@ -100,13 +104,28 @@ export function createClickDetector({
     return events;
   }
 
+  function requestStrongHaptic(timeS) {
+    if (feedbackMonitor.isFeedbackSuspected()) {
+      // The count has reached the target, so the warning cannot wait for the confirmation.
+      reportWarning("highNoiseLevel");
+      return false;
+    }
+    // A loud haptic would cast doubt on a sure count. After a warning, alerting the user matters more.
+    if (outputGuard.isHapticLoud() && reportedWarnings.size === 0) return false;
+    outputGuard.expectStrongHaptic(timeS);
+    return true;
+  }
+
   /** Call just before the app makes an output. Returns false if the app must not make it. */
   function requestOutput(kind) {
     const timeS = finder.getTimeS();
-    if (kind === "tick") return outputGuard.requestTick(timeS);
+    if (kind === "tick")
+      return (
+        !feedbackMonitor.isFeedbackSuspected() && outputGuard.requestTick(timeS)
+      );
     if (kind !== "touch" && reportedWarnings.size > 0)
       hasSignalledWarning = true;
-    if (kind === "strongHaptic") outputGuard.expectStrongHaptic(timeS);
+    if (kind === "strongHaptic") return requestStrongHaptic(timeS);
     if (kind === "speech") outputGuard.expectSpeech(timeS);
     if (kind === "touch" && outputGuard.expectTouch(timeS))
       reportWarning("highNoiseLevel");

@@ -1,8 +1,5 @@
-import {
-  CLOSE_MISMATCH,
-  compareSounds,
-  KNOWN_PEN_CLICK_COUNT,
-} from "./classification/clickMemory";
+import { CLOSE_MISMATCH } from "./classification/clickMemory";
+import { FULL_ISOLATION_DB } from "./classification/shapeScore";
 
 // How long after its request an output can sound: up to 200 ms of latency, 100 ms of audio that was recorded
 // but not yet delivered, and the output's own length.
@@ -14,12 +11,9 @@ const SPEECH_WINDOW_S = 5;
 const TOUCH_MARGIN_S = 0.15;
 // A probe tick further under the gate than this cannot be counted.
 const AUDIBLE_GATE_MARGIN_DB = -9;
-// A click is the pen's and not a haptic's only if its spectrum is this much nearer to the pen than to the probe.
-const MIN_PROBE_MARGIN_DB = 1.5;
-// A sound this far from every remembered spectrum is new, and one this near to another is its repeat.
-const NEW_SPECTRUM_DB = 4.5;
-const REPEATED_SPECTRUM_DB = 2;
-// A hand changes grip sooner. Refusing ticks from here to the next pause ends any feedback loop.
+// Unless the probe tick is this far below the pen, the strong haptic can pass for a click or hide one.
+const HARMLESS_DEFICIT_DB = 14;
+// A hand changes grip sooner. Refusing ticks from here to the next pause ends a feedback loop that sounds like the pen.
 const MAX_CONSECUTIVE_TICKS = 30;
 
 /** Tracks when the app's own haptics and speech and the user's touches can sound, and refuses ticks that are audible. */
@@ -30,9 +24,9 @@ export function createOutputGuard() {
   let speechEndS = -Infinity;
   let consecutiveTickCount = 0;
   let isTickAudible = false;
-  const probeSounds = [];
+  let probeLevelDb = -Infinity;
+  let penLevelDb = Infinity;
   let lastUnmatchedClickS = -Infinity;
-  let suspectedTickS = -Infinity;
 
   const isDuringImpact = (timeS) =>
     timeS >= impactStartS && timeS <= impactEndS;
@@ -74,47 +68,15 @@ export function createOutputGuard() {
     )
       return;
     isTickAudible = true;
-    if (evidence.transientScore > 0) probeSounds.push(candidate);
+    // A sound that does not stand out is more likely the room's than the probe's.
+    if (evidence.isolationDb >= FULL_ISOLATION_DB)
+      probeLevelDb = Math.max(probeLevelDb, candidate.envelope.levelDb);
   }
 
-  /**
-   * Ticks become audible in mid-run when the phone is put on a table. A new sound then follows a tick, is counted,
-   * and comes again after its own tick.
-   */
-  function detectTickFeedback(timeS, match) {
-    if (
-      isTickAudible ||
-      timeS > tickEndS ||
-      !match ||
-      match.referenceCount < KNOWN_PEN_CLICK_COUNT
-    )
-      return false;
-    isTickAudible =
-      match.nearestTimeS === suspectedTickS &&
-      match.spectrumDistanceDb < REPEATED_SPECTRUM_DB &&
-      timeS - suspectedTickS < TICK_WINDOW_S;
-    if (match.spectrumDistanceDb > NEW_SPECTRUM_DB) suspectedTickS = timeS;
-    return isTickAudible;
-  }
-
-  function resemblesProbe(candidate, match) {
-    if (probeSounds.length === 0) return false;
-    if (!match) return true;
-    return (
-      compareSounds(candidate, probeSounds).spectrumDistanceDb -
-        match.spectrumDistanceDb <
-      MIN_PROBE_MARGIN_DB
-    );
-  }
-
-  /** Returns whether the counted click may have been the app's own output. */
-  function reviewClick({ candidate, evidence: { match } }) {
-    const { timeS } = candidate;
-    if (!match || match.mismatch >= CLOSE_MISMATCH) lastUnmatchedClickS = timeS;
-    return (
-      detectTickFeedback(timeS, match) ||
-      (isDuringImpact(timeS) && resemblesProbe(candidate, match))
-    );
+  function recordClick({ candidate, evidence }) {
+    penLevelDb = evidence.penLevelDb;
+    if (!evidence.match || evidence.match.mismatch >= CLOSE_MISMATCH)
+      lastUnmatchedClickS = candidate.timeS;
   }
 
   return {
@@ -123,12 +85,13 @@ export function createOutputGuard() {
     expectSpeech,
     expectTouch,
     getActiveOutputs: (timeS) => ({
-      isDuringTick: timeS <= tickEndS,
+      isDuringHaptic: timeS <= tickEndS || isDuringImpact(timeS),
       isDuringImpact: isDuringImpact(timeS),
       isDuringSpeech: timeS <= speechEndS,
     }),
+    isHapticLoud: () => penLevelDb - probeLevelDb < HARMLESS_DEFICIT_DB,
     refuseTicks,
     reviewWarmUpSound,
-    reviewClick,
+    recordClick,
   };
 }

@@ -1,10 +1,16 @@
 import { WARM_UP_S } from "../config";
-import { CLOSE_MISMATCH, createClickMemory, isCloseMatch } from "./clickMemory";
+import {
+  CLOSE_MISMATCH,
+  compareSounds,
+  createClickMemory,
+  isCloseMatch,
+  NEUTRAL_MISMATCH,
+} from "./clickMemory";
 import { createLevelGate } from "./levelGate";
 import {
   CLEAR_TRANSIENT_SCORE,
-  isSharp,
   scoreProminence,
+  scoreSharpness,
   scoreSteadyNoise,
   scoreTransient,
 } from "./shapeScore";
@@ -23,9 +29,30 @@ const PAUSE_PENALTY = 9;
 const GATE_TOLERANCE_DB = 6;
 // The phone's speaker is close to its microphone, so a spoken consonant can score a little above 0.
 const MIN_SCORE_DURING_SPEECH = 8;
-// This many similar transients in a row, faster than a clock ticks, are a pen that is not being counted.
+// A rejected sound this recent shows that the room makes stray sounds. Longer than a pause in speech.
+const STRAY_WINDOW_S = 3;
+// A false first click becomes the reference that admits more, so among stray sounds it needs this score.
+const MIN_FIRST_SCORE_AMONG_STRAYS = 6;
+// Without stray sounds, a clear transient during dialling is more likely a weak click than anything else.
+// It counts, and its low score raises a warning.
+const MIN_SCORE_WITHOUT_STRAYS = -5;
+// This many similar sharp sounds, faster than a clock ticks, are a pen that is not being counted.
 const SERIES_LENGTH = 3;
-const MAX_SERIES_INTERVAL_S = 0.9;
+const SERIES_WINDOW_S = 1.8;
+// Lets a series continue across a few other sounds.
+const SERIES_CAPACITY = 6;
+// A click rises from near the noise floor. A pulse of a voice rises from the voice, by a smaller share of its level.
+const MIN_SERIES_RISE_SHARE = 0.6;
+// A click is about as loud as the clicks before it. A vowel starts far below its consonant in this band.
+const MIN_SERIES_ISOLATION_DB = -7;
+
+function canJoinSeries({ envelope }, { sharpnessScore, isolationDb }) {
+  return (
+    sharpnessScore > 0 &&
+    isolationDb > MIN_SERIES_ISOLATION_DB &&
+    envelope.riseDb > MIN_SERIES_RISE_SHARE * envelope.signalToNoiseDb
+  );
+}
 
 /**
  * Decides what each candidate is. A decision's `outcome` is "click", or the reason why it is none: "warmUp",
@@ -38,13 +65,13 @@ export function createClickClassifier({ config, penProfile }) {
   let lastClick = null;
   let echoDropDb = ECHO_DROP_DB.unknown;
   let hasHeardEcho = false;
-  let rejectedSeries = [];
+  let lastStrayS = -Infinity;
+  let sharpRejections = [];
 
-  /** How much weaker the candidate is by every measure: peak and level of the last click, and typical level. */
+  /** How much weaker the candidate is than both the last click and the typical click. */
   function measureDropDb(candidate, match) {
     return Math.min(
       lastClick.peakDbfs - candidate.peakDbfs,
-      lastClick.envelope.levelDb - candidate.envelope.levelDb,
       -match.levelOffsetDb,
     );
   }
@@ -69,6 +96,7 @@ export function createClickClassifier({ config, penProfile }) {
     return {
       score,
       transientScore,
+      sharpnessScore: scoreSharpness(candidate),
       match,
       penLevelDb,
       isolationDb,
@@ -87,13 +115,21 @@ export function createClickClassifier({ config, penProfile }) {
       : isCloseMatch(candidate, warmUpClicks);
   }
 
+  function getMinScore({ timeS }, { transientScore, match, isAfterPause }) {
+    const hasStrays = timeS - lastStrayS < STRAY_WINDOW_S;
+    if (!match) return hasStrays ? MIN_FIRST_SCORE_AMONG_STRAYS : 0;
+    const isLikelyClick =
+      !hasStrays && !isAfterPause && transientScore > CLEAR_TRANSIENT_SCORE;
+    return isLikelyClick ? MIN_SCORE_WITHOUT_STRAYS : 0;
+  }
+
   function decideOutcome(candidate, evidence, outputs) {
     const { score, match, gateMarginDb, dropDb, intervalS } = evidence;
     if (candidate.timeS < WARM_UP_S) return "warmUp";
     if (intervalS < MIN_INTERVAL_S) return "bounce";
     if (dropDb > echoDropDb) return "echo";
     if (gateMarginDb < (match ? -GATE_TOLERANCE_DB : 0)) return "belowGate";
-    if (score <= 0) return "lowScore";
+    if (score <= getMinScore(candidate, evidence)) return "lowScore";
     const canBeOutput =
       outputs.isDuringImpact ||
       (outputs.isDuringSpeech && score < MIN_SCORE_DURING_SPEECH);
@@ -110,42 +146,44 @@ export function createClickClassifier({ config, penProfile }) {
         : ECHO_DROP_DB.unexpected;
     lastClick = candidate;
     hasHeardEcho = false;
-    rejectedSeries = [];
+    sharpRejections = [];
   }
 
-  function recordWarmUpSound(candidate, { isDuringTick, isDuringImpact }) {
+  function recordWarmUpSound(candidate, { isDuringHaptic }) {
     memory.addWarmUpSound(candidate);
-    if (!isDuringTick && !isDuringImpact) warmUpClicks.push(candidate);
+    if (!isDuringHaptic) warmUpClicks.push(candidate);
   }
 
-  /** Returns whether the rejected transient `candidate` completes a series. */
+  /** Returns whether the sharp but rejected `candidate` completes a series. */
   function extendRejectedSeries(candidate) {
-    const isContinuation =
-      isCloseMatch(candidate, rejectedSeries) &&
-      candidate.timeS - rejectedSeries.at(-1).timeS < MAX_SERIES_INTERVAL_S;
-    rejectedSeries = isContinuation
-      ? [...rejectedSeries, candidate].slice(-SERIES_LENGTH)
-      : [candidate];
-    return rejectedSeries.length === SERIES_LENGTH;
+    const similarSounds = sharpRejections.filter(
+      (earlier) =>
+        candidate.timeS - earlier.timeS < SERIES_WINDOW_S &&
+        compareSounds(candidate, [earlier]).mismatch < NEUTRAL_MISMATCH,
+    );
+    sharpRejections = [...sharpRejections, candidate].slice(-SERIES_CAPACITY);
+    return similarSounds.length + 1 >= SERIES_LENGTH;
   }
 
   /** `outputs` says which of the app's own outputs may be sounding. */
   function classifyCandidate(candidate, outputs) {
     const evidence = collectEvidence(candidate);
     const outcome = decideOutcome(candidate, evidence, outputs);
-    const isTransient = evidence.transientScore > 0;
     if (outcome === "click") recordClick(candidate);
-    if (outcome === "echo" && isTransient) hasHeardEcho = true;
+    if (outcome === "echo") hasHeardEcho = true;
     if (outcome === "warmUp" && evidence.transientScore > CLEAR_TRANSIENT_SCORE)
       recordWarmUpSound(candidate, outputs);
 
     const isRejected = outcome === "belowGate" || outcome === "lowScore";
+    if (isRejected) lastStrayS = candidate.timeS;
     const isUncountedSeries =
-      isRejected && isSharp(candidate) && extendRejectedSeries(candidate);
+      isRejected &&
+      canJoinSeries(candidate, evidence) &&
+      extendRejectedSeries(candidate);
     // The memory may hold another sound than the pen's. Adding the series ends that lock-out.
     const isLockedOut =
       isUncountedSeries &&
-      isTransient &&
+      evidence.transientScore > 0 &&
       outcome === "lowScore" &&
       lastClick !== null;
     if (isLockedOut) memory.addClick(candidate);

@@ -32,10 +32,11 @@ const MISMATCH_HALF_WEIGHT_COUNT = 2.5;
 
 /** Compares `candidate` with the most similar of `references`, and with their median level. */
 export function compareSounds(candidate, references) {
-  const spectrumDistancesDb = references.map((reference) =>
-    getSpectrumDistanceDb(candidate, reference),
+  const spectrumDistanceDb = Math.min(
+    ...references.map((reference) =>
+      getSpectrumDistanceDb(candidate, reference),
+    ),
   );
-  const spectrumDistanceDb = Math.min(...spectrumDistancesDb);
   const contourDistanceDb = Math.min(
     ...references.map((reference) =>
       getContourDistanceDb(candidate, reference),
@@ -62,8 +63,6 @@ export function compareSounds(candidate, references) {
     contourDistanceDb,
     levelOffsetDb,
     referenceCount,
-    nearestTimeS:
-      references[spectrumDistancesDb.indexOf(spectrumDistanceDb)].timeS,
   };
 }
 

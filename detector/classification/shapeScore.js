@@ -59,11 +59,16 @@ export function scoreTransient({ envelope }) {
   );
 }
 
-/** Whether the candidate is a transient apart from any thud, which a pen on a table also makes. */
-export function isSharp(candidate) {
-  const { thudDb } = candidate.envelope;
-  const thudPenalty = scoreTerm(THUD, -Infinity) - scoreTerm(THUD, thudDb);
-  return scoreTransient(candidate) + thudPenalty > 0;
+/** The transient score without the penalties for a low-frequency tail, which a table or a haptic can add to a click. */
+export function scoreSharpness(candidate) {
+  const { widebandDecayDb, thudDb } = candidate.envelope;
+  return (
+    scoreTransient(candidate) +
+    scoreTerm(WIDEBAND_DECAY, Infinity) -
+    scoreTerm(WIDEBAND_DECAY, widebandDecayDb) +
+    scoreTerm(THUD, -Infinity) -
+    scoreTerm(THUD, thudDb)
+  );
 }
 
 /** Returns 0 for a candidate well above both recent noise and the gate, and less for any other. */

@@ -25,6 +25,11 @@ const NOISE_DEFICIT_DB = 14;
 const NOISE_MARGIN_S = 1;
 // A mechanism's odd click keeps its decay. A foreign spectrum with a decay this different is another object.
 const FOREIGN_CONTOUR_DB = 5;
+// A haptic's buzz or thump spoils the score of a click that it overlaps. Such a click keeps most of its level and
+// sharpness, and still stands out from the haptic.
+const MIN_COVERED_LEVEL_OFFSET_DB = -11;
+const MIN_COVERED_SHARPNESS_SCORE = -5;
+const MIN_COVERED_ISOLATION_DB = 2;
 // A doubtful sound this close to the gate, or this far below the pen, is blamed on its level.
 const WEAK_GATE_MARGIN_DB = 4;
 const WEAK_LEVEL_OFFSET_DB = -6;
@@ -61,15 +66,19 @@ function isOtherObject({ match }) {
   );
 }
 
-function isSureRejection({
-  outcome,
-  evidence: { score, match, transientScore, isolationDb },
-}) {
-  const isForeignOutput =
-    outcome === "ownOutput" &&
+function canBeClickUnderHaptic({ match, sharpnessScore, isolationDb }) {
+  return (
     match !== null &&
-    match.spectrumDistanceDb > FOREIGN_SPECTRUM_DB;
-  if (isForeignOutput) return true;
+    match.levelOffsetDb > MIN_COVERED_LEVEL_OFFSET_DB &&
+    sharpnessScore > MIN_COVERED_SHARPNESS_SCORE &&
+    isolationDb > MIN_COVERED_ISOLATION_DB
+  );
+}
+
+function isSureRejection({ evidence, outputs }) {
+  const { score, transientScore, isolationDb } = evidence;
+  if (outputs.isDuringImpact && isOtherObject(evidence)) return true;
+  if (outputs.isDuringHaptic && canBeClickUnderHaptic(evidence)) return false;
   const isClearClick =
     transientScore > CLEAR_TRANSIENT_SCORE && isolationDb >= FULL_ISOLATION_DB;
   return score <= MAX_SURE_REJECTION_SCORE && !isClearClick;

@@ -47,11 +47,9 @@ export function createStartMonitor() {
     if (evidence.transientScore <= 0 || evidence.gateMarginDb < 0) return null;
     const isClick =
       evidence.transientScore > CLEAR_TRANSIENT_SCORE &&
-      (evidence.isolationDb >= FULL_ISOLATION_DB ||
-        isCloseMatch(candidate, warmUpSounds));
+      evidence.isolationDb >= FULL_ISOLATION_DB;
     warmUpSounds.push(candidate);
-    const canBeOutput = outputs.isDuringTick || outputs.isDuringImpact;
-    return isClick && !canBeOutput ? "interrupted" : null;
+    return isClick && !outputs.isDuringHaptic ? "interrupted" : null;
   }
 
   function reviewClick({ candidate }) {

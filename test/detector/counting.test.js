@@ -100,6 +100,37 @@ test("counts a click and its echo once", () => {
   expect(runDetector(samples)).toMatchObject({ clickCount: 10, warnings: [] });
 });
 
+test("counts a click and its echo once when the pen's level varies", () => {
+  const samples = renderNoise({ durationS: 4 });
+  [-20, -20, -21, -16, -22, -23, -22, -17, -20, -21].forEach(
+    (peakDbfs, index) => {
+      const timeS = 1 + 0.2 * index;
+      mixSound(samples, renderClick({ peakDbfs, seed: index }), timeS);
+      mixSound(
+        samples,
+        renderClick({ peakDbfs: peakDbfs - 10, seed: index }),
+        timeS + 0.05,
+      );
+    },
+  );
+
+  expect(runDetector(samples)).toMatchObject({ clickCount: 10, warnings: [] });
+});
+
+test("counts a weak odd click in a quiet room, with a warning", () => {
+  const mechanism = { frequenciesHz: [2300, 11000], decayS: 0.0015 };
+  const samples = mixSound(
+    renderEvenClicks({ clickCount: 8, durationS: 3 }),
+    renderClick({ peakDbfs: -35, mechanism }),
+    2.12,
+  );
+
+  expect(runDetector(samples)).toMatchObject({
+    clickCount: 9,
+    warnings: ["lowSignalLevel"],
+  });
+});
+
 test("follows a pen that moves away by 24 dB", () => {
   const samples = renderClicksAtLevels([
     -6, -8, -10, -12, -14, -16, -18, -20, -22, -24, -26, -28, -30,

@@ -6,10 +6,17 @@ import {
   renderSpeech,
   renderThump,
 } from "../support/audio/disturbances";
-import { mixSound, renderClick, renderNoise } from "../support/audio/synthesis";
+import {
+  mixSound,
+  renderClick,
+  renderNoise,
+  SAMPLE_RATE,
+} from "../support/audio/synthesis";
+import { renderWarningAudio } from "../support/audio/warningAudio";
 
 const DELAYS_S = [0.02, 0.05, 0.08, 0.11, 0.14, 0.17, 0.2];
 const PROBE_TICK = { kind: "tick", timeS: 0 };
+const SILENCE = new Float32Array(0);
 
 /** Dials 12 clicks towards a target of 8, then leaves a feedback loop 3 s to show itself. */
 function renderOvershoot(clicksPerSecond) {
@@ -58,8 +65,8 @@ describe.each([
         ({ clickCount }) => clickCount,
       );
 
-      // The strong haptic and the double pulses of three warnings.
-      expect(Math.max(...clickCounts)).toBeLessThanOrEqual(19);
+      // After a warning, its double pulse and the target's haptic can count.
+      expect(Math.max(...clickCounts)).toBeLessThanOrEqual(15);
     });
   });
 });
@@ -73,7 +80,7 @@ describe("ticks", () => {
     ).toEqual([true, true]);
   });
 
-  test("are the only output refused when the probe was heard", () => {
+  test("are the only output refused between an audible probe and the first click", () => {
     const samples = mixSound(
       renderNoise({ durationS: 2 }),
       renderRattle({ peakDbfs: -20 }),
@@ -98,23 +105,31 @@ describe("ticks", () => {
       target: 20,
     });
 
-    expect(result).toEqual({ clickCount: 12, warnings: [], tickCount: 1 });
+    expect(result).toMatchObject({
+      clickCount: 12,
+      warnings: [],
+      tickCount: 1,
+    });
   });
 
-  test("that start to rattle in mid-run end with a warning", () => {
-    const result = simulateClosedLoop({
-      samples: renderOvershoot(2),
-      hapticSound: renderRattle({ peakDbfs: -16 }),
-      delayS: 0.1,
-      target: 20,
-      audibleFromS: 4,
-    });
+  test("are refused after a warning", () => {
+    const samples = renderWarningAudio("highClickRate");
 
-    // Two ticks reveal the loop, and the warning haptic's two pulses match them.
-    expect(result).toMatchObject({
-      clickCount: 16,
-      warnings: ["highNoiseLevel"],
-    });
+    expect(
+      runDetector(samples, { outputs: [{ kind: "tick", timeS: 1.5 }] })
+        .outputPermissions,
+    ).toEqual([false]);
+  });
+
+  test("raise a warning when their thump covers a weak click", () => {
+    const samples = renderEvenClicks({ clickCount: 5, durationS: 3 });
+    mixSound(samples, renderClick({ peakDbfs: -28 }), 1.7);
+    mixSound(samples, renderThump({ peakDbfs: -10 }), 1.705);
+
+    expect(
+      runDetector(samples, { outputs: [{ kind: "tick", timeS: 1.6 }] })
+        .warnings,
+    ).toEqual(["highNoiseLevel"]);
   });
 
   test("stop after 30 without a pause, which ends a loop that sounds like the pen", () => {
@@ -122,13 +137,151 @@ describe("ticks", () => {
 
     const result = simulateClosedLoop({
       samples,
-      hapticSound: renderClick(),
+      hapticSound: samples.slice(SAMPLE_RATE, 1.02 * SAMPLE_RATE),
       delayS: 0.05,
       target: 999,
       audibleFromS: 1,
     });
 
     expect(result.clickCount).toBe(31);
+  });
+});
+
+describe.each([
+  ["before the first click", { audibleFromS: 0.6 }],
+  ["during the dialling", { audibleFromS: 1.3 }],
+  ["at uneven delays", { audibleFromS: 0.6, burstLength: 5, jitterS: 0.03 }],
+])("ticks that start to rattle after the probe, %s,", (_, options) => {
+  describe.each([2, 7, 14])("at %i clicks a second", (clicksPerSecond) => {
+    let results;
+
+    beforeAll(() => {
+      results = simulateEachDelay({
+        samples: renderOvershoot(clicksPerSecond),
+        hapticSound: renderRattle({ peakDbfs: -16 }),
+        ...options,
+      });
+    });
+
+    test("leave the count exact or warned", () => {
+      expect(results.filter(isSilentlyWrong)).toEqual([]);
+    });
+
+    test("add at most 6 clicks", () => {
+      const overcounts = results.map(({ clickCount }) => clickCount - 12);
+
+      expect(Math.max(...overcounts)).toBeLessThanOrEqual(6);
+    });
+  });
+});
+
+describe("a pen whose sound changes after its first click", () => {
+  function simulateChangingPen({ clickCount, target }) {
+    const samples = renderEvenClicks({
+      clickCount: clickCount - 1,
+      startS: 1.14,
+      durationS: 5,
+    });
+    mixSound(samples, renderRattle({ peakDbfs: -16 }), 1);
+    return simulateClosedLoop({
+      samples,
+      hapticSound: SILENCE,
+      delayS: 0.1,
+      target,
+    });
+  }
+
+  test("is counted without a warning once it has been heard without ticks", () => {
+    expect(simulateChangingPen({ clickCount: 12, target: 20 })).toMatchObject({
+      clickCount: 12,
+      warnings: [],
+    });
+  });
+
+  test("gets its haptics back", () => {
+    expect(simulateChangingPen({ clickCount: 12, target: 12 })).toMatchObject({
+      tickCount: 10,
+      strongHapticCount: 1,
+    });
+  });
+});
+
+test("suspected feedback raises its warning as soon as the count reaches the target", () => {
+  const samples = renderEvenClicks({ clickCount: 1, durationS: 3 });
+  for (const timeS of [1.15, 1.3, 1.45])
+    mixSound(samples, renderRattle({ peakDbfs: -16 }), timeS);
+  const ticks = [1.05, 1.2, 1.35].map((timeS) => ({ kind: "tick", timeS }));
+
+  const { events } = runDetector(samples, {
+    outputs: [...ticks, { kind: "strongHaptic", timeS: 1.5 }],
+  });
+
+  expect(events.at(-1)).toMatchObject({
+    warning: "highNoiseLevel",
+    reportedAtS: expect.closeTo(1.5, 1),
+  });
+});
+
+describe("the strong haptic", () => {
+  function simulateDiallingToTarget(options) {
+    return simulateClosedLoop({
+      samples: renderEvenClicks({ clickCount: 8, durationS: 4 }),
+      delayS: 0.1,
+      target: 8,
+      ...options,
+    });
+  }
+
+  test("is refused at the target if the probe was as loud as the pen", () => {
+    expect(
+      simulateDiallingToTarget({
+        hapticSound: renderRattle({ peakDbfs: -16 }),
+      }),
+    ).toMatchObject({ clickCount: 8, warnings: [], strongHapticCount: 0 });
+  });
+
+  test("plays at the target if the probe was audible but far below the pen", () => {
+    expect(
+      simulateDiallingToTarget({
+        hapticSound: renderRattle({ peakDbfs: -38 }),
+      }),
+    ).toMatchObject({ tickCount: 1, strongHapticCount: 1 });
+  });
+
+  test("plays at the target after speech in the warm-up", () => {
+    const samples = mixSound(
+      renderEvenClicks({ clickCount: 8, startS: 2 }),
+      renderSpeech({ durationS: 0.7, peakDbfs: -6 }),
+      0,
+    );
+
+    expect(
+      simulateDiallingToTarget({ samples, hapticSound: SILENCE }),
+    ).toMatchObject({ warnings: [], strongHapticCount: 1 });
+  });
+
+  test("plays for a warning even if the probe was as loud as the pen", () => {
+    const result = simulateDiallingToTarget({
+      samples: renderWarningAudio("highClickRate"),
+      hapticSound: renderRattle({ peakDbfs: -16 }),
+    });
+
+    expect(result).toMatchObject({
+      warnings: ["highClickRate"],
+      strongHapticCount: 1,
+    });
+  });
+
+  test("raises no warning if it is weaker than the pen and wholly unlike it", () => {
+    const result = simulateDiallingToTarget({
+      hapticSound: renderClick({
+        peakDbfs: -27,
+        mechanism: { frequenciesHz: [1200, 1500, 2400, 14000], decayS: 0.005 },
+      }),
+      isTickAudible: false,
+    });
+
+    expect(result).toMatchObject({ clickCount: 8, warnings: [] });
   });
 });
 

@@ -9,6 +9,8 @@ import {
 } from "../support/audio/disturbances";
 import {
   mixSound,
+  PEN_MECHANISM,
+  renderClick,
   renderNoise,
   renderSignal,
 } from "../support/audio/synthesis";
@@ -90,4 +92,29 @@ test.each([
   const samples = mixSound(renderNoise({ durationS: 4 }), render(), 1);
 
   expect(runDetector(samples).clickCount).toBe(0);
+});
+
+describe("a faint, slowly decaying first click", () => {
+  function renderMarginalClick() {
+    const mechanism = { ...PEN_MECHANISM, decayS: 0.009 };
+    return mixSound(
+      renderNoise({ durationS: 3 }),
+      renderClick({ peakDbfs: -36, mechanism }),
+      2,
+    );
+  }
+
+  test("counts in a quiet room", () => {
+    expect(runDetector(renderMarginalClick()).clickCount).toBe(1);
+  });
+
+  test("does not count after a stray sound", () => {
+    const samples = mixSound(
+      renderMarginalClick(),
+      renderKnock({ peakDbfs: -10 }),
+      1,
+    );
+
+    expect(runDetector(samples).clickCount).toBe(0);
+  });
 });

@@ -103,6 +103,14 @@ describe("highNoiseLevel", () => {
     expect(runDetector(samples).warnings).toEqual(["highNoiseLevel"]);
   });
 
+  test("is reported for a pen that is too low in pitch to count", () => {
+    const mechanism = { frequenciesHz: [250, 350, 450], decayS: 0.02 };
+
+    expect(
+      runDetector(renderEvenClicks({ clickCount: 4, mechanism })),
+    ).toMatchObject({ clickCount: 0, warnings: ["highNoiseLevel"] });
+  });
+
   test("is not reported for a loud sound well before the dialling", () => {
     const samples = mixSound(
       renderEvenClicks({ clickCount: 6, startS: 4 }),
@@ -123,6 +131,28 @@ describe("lowSignalLevel", () => {
     );
 
     expect(runDetector(samples).warnings).toEqual(["lowSignalLevel"]);
+  });
+
+  test("is reported for a faint pen that alternates between two sounds", () => {
+    const options = { clickCount: 4, intervalS: 0.4, peakDbfs: -45 };
+    const mechanism = { frequenciesHz: [2300, 11000], decayS: 0.0015 };
+    const samples = mixSound(
+      renderEvenClicks(options),
+      renderEvenClicks({ ...options, startS: 1.2, mechanism }),
+      0,
+    );
+
+    expect(runDetector(samples).warnings).toEqual(["lowSignalLevel"]);
+  });
+
+  test("is not reported for the pulses of a voice", () => {
+    const samples = mixSound(
+      renderNoise({ durationS: 3 }),
+      renderSpeech({ durationS: 1.5, peakDbfs: -24 }),
+      0.8,
+    );
+
+    expect(runDetector(samples).warnings).toEqual([]);
   });
 
   test("is not reported for a faint clock", () => {

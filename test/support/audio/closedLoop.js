@@ -1,6 +1,6 @@
 import { createClickDetector } from "../../../detector/clickDetector";
 import { DETECTOR_CONFIGS, FRAME_LENGTH } from "../../../detector/config";
-import { mixSound, SAMPLE_RATE } from "./synthesis";
+import { createRandom, mixSound, SAMPLE_RATE } from "./synthesis";
 
 // The warning haptic is a double pulse.
 const SECOND_PULSE_S = 0.17;
@@ -8,11 +8,13 @@ const SECOND_PULSE_S = 0.17;
 /**
  * Runs the detector as the app does, and mixes `hapticSound` into `samples` `delayS` after each haptic that it
  * allows from `audibleFromS` on. With `burstLength`, that many frames are recorded before the first is delivered.
+ * Each delay is up to `jitterS` longer.
  */
 export function simulateClosedLoop({
   samples,
   hapticSound,
   delayS,
+  jitterS = 0,
   target,
   burstLength = 1,
   audibleFromS = 0,
@@ -23,15 +25,23 @@ export function simulateClosedLoop({
     config: DETECTOR_CONFIGS.normal,
     sampleRate: SAMPLE_RATE,
   });
-  const result = { clickCount: 0, warnings: [], tickCount: 0 };
+  const result = {
+    clickCount: 0,
+    warnings: [],
+    tickCount: 0,
+    strongHapticCount: 0,
+  };
+  const drawUniform = createRandom(1);
   let recordedS = 0;
 
   function playHaptic(kind, pulseOffsetsS = [0]) {
     if (!detector.requestOutput(kind)) return;
     if (kind === "tick") result.tickCount += 1;
+    else result.strongHapticCount += 1;
     if (recordedS < audibleFromS || (kind === "tick" && !isTickAudible)) return;
+    const startS = recordedS + delayS + drawUniform(0, jitterS);
     for (const offsetS of pulseOffsetsS)
-      mixSound(input, hapticSound, recordedS + delayS + offsetS);
+      mixSound(input, hapticSound, startS + offsetS);
   }
 
   function handleEvent({ type, warning }) {
