@@ -20,6 +20,8 @@ const SAME_SPECTRUM_DB = 2.5;
 // A sound this close to a click in level and time can hide the click before or after it.
 const MASKING_DEFICIT_DB = 5;
 const MASKING_MARGIN_S = 0.4;
+// A strong haptic's buzz lasts long enough to hide a click even from this far below it.
+const IMPACT_MASKING_DEFICIT_DB = 8;
 // Beside a rejected sound this close in level and time, a click unlike the pen's may belong to that noise.
 const NOISE_DEFICIT_DB = 14;
 const NOISE_MARGIN_S = 1;
@@ -114,8 +116,10 @@ function reviewPair(rejection, click) {
     rejection.candidate.timeS > click.candidate.timeS;
   if (isAnnouncement) return null;
 
-  const canMask =
-    separationS < MASKING_MARGIN_S && deficitDb < MASKING_DEFICIT_DB;
+  const maxDeficitDb = rejection.outputs.isDuringImpact
+    ? IMPACT_MASKING_DEFICIT_DB
+    : MASKING_DEFICIT_DB;
+  const canMask = separationS < MASKING_MARGIN_S && deficitDb < maxDeficitDb;
   const isBesideNoise =
     separationS < NOISE_MARGIN_S && deficitDb < NOISE_DEFICIT_DB;
   return canMask || (isBesideNoise && isUnlikePen(click.evidence))

@@ -272,6 +272,17 @@ describe("the strong haptic", () => {
     });
   });
 
+  test("raises a warning when its buzz hides a click past the target", () => {
+    const samples = renderEvenClicks({ clickCount: 5, durationS: 2.5 });
+    mixSound(samples, renderBuzz({ peakDbfs: -22 }), 1.7);
+    mixSound(samples, renderClick(), 1.74);
+
+    expect(
+      runDetector(samples, { outputs: [{ kind: "strongHaptic", timeS: 1.6 }] })
+        .warnings,
+    ).toEqual(["highNoiseLevel"]);
+  });
+
   test("raises no warning if it is weaker than the pen and wholly unlike it", () => {
     const result = simulateDiallingToTarget({
       hapticSound: renderClick({
