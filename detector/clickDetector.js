@@ -104,19 +104,13 @@ export function createClickDetector({
     return events;
   }
 
-  function requestStrongHaptic(timeS) {
-    if (feedbackMonitor.isFeedbackSuspected()) {
-      // The count has reached the target, so the warning cannot wait for the confirmation.
-      reportWarning("highNoiseLevel");
-      return false;
-    }
-    // A loud haptic would cast doubt on a sure count. After a warning, alerting the user matters more.
-    if (outputGuard.isHapticLoud() && reportedWarnings.size === 0) return false;
+  function expectStrongHaptic(timeS) {
+    // The count has reached the target, so the warning cannot wait for the confirmation.
+    if (feedbackMonitor.isFeedbackSuspected()) reportWarning("highNoiseLevel");
     outputGuard.expectStrongHaptic(timeS);
-    return true;
   }
 
-  /** Call just before the app makes an output. Returns false if the app must not make it. */
+  /** Call just before the app makes an output. Returns false for a tick that the app must skip. */
   function requestOutput(kind) {
     const timeS = finder.getTimeS();
     if (kind === "tick")
@@ -125,7 +119,7 @@ export function createClickDetector({
       );
     if (kind !== "touch" && reportedWarnings.size > 0)
       hasSignalledWarning = true;
-    if (kind === "strongHaptic") return requestStrongHaptic(timeS);
+    if (kind === "strongHaptic") expectStrongHaptic(timeS);
     if (kind === "speech") outputGuard.expectSpeech(timeS);
     if (kind === "touch" && outputGuard.expectTouch(timeS))
       reportWarning("highNoiseLevel");

@@ -1,5 +1,4 @@
 import { CLOSE_MISMATCH } from "./classification/clickMemory";
-import { FULL_ISOLATION_DB } from "./classification/shapeScore";
 
 // How long after its request an output can sound: up to 200 ms of latency, 100 ms of audio that was recorded
 // but not yet delivered, and the output's own length.
@@ -11,8 +10,6 @@ const SPEECH_WINDOW_S = 5;
 const TOUCH_MARGIN_S = 0.15;
 // A probe tick further under the gate than this cannot be counted.
 const AUDIBLE_GATE_MARGIN_DB = -9;
-// Unless the probe tick is this far below the pen, the strong haptic can pass for a click or hide one.
-const HARMLESS_DEFICIT_DB = 14;
 // A hand changes grip sooner. Refusing ticks from here to the next pause ends a feedback loop that sounds like the pen.
 const MAX_CONSECUTIVE_TICKS = 30;
 
@@ -24,8 +21,6 @@ export function createOutputGuard() {
   let speechEndS = -Infinity;
   let consecutiveTickCount = 0;
   let isTickAudible = false;
-  let probeLevelDb = -Infinity;
-  let penLevelDb = Infinity;
   let lastUnmatchedClickS = -Infinity;
 
   const isDuringImpact = (timeS) =>
@@ -68,13 +63,9 @@ export function createOutputGuard() {
     )
       return;
     isTickAudible = true;
-    // A sound that does not stand out is more likely the room's than the probe's.
-    if (evidence.isolationDb >= FULL_ISOLATION_DB)
-      probeLevelDb = Math.max(probeLevelDb, candidate.envelope.levelDb);
   }
 
   function recordClick({ candidate, evidence }) {
-    penLevelDb = evidence.penLevelDb;
     if (!evidence.match || evidence.match.mismatch >= CLOSE_MISMATCH)
       lastUnmatchedClickS = candidate.timeS;
   }
@@ -89,7 +80,6 @@ export function createOutputGuard() {
       isDuringImpact: isDuringImpact(timeS),
       isDuringSpeech: timeS <= speechEndS,
     }),
-    isHapticLoud: () => penLevelDb - probeLevelDb < HARMLESS_DEFICIT_DB,
     refuseTicks,
     reviewWarmUpSound,
     recordClick,

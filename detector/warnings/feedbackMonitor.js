@@ -29,7 +29,7 @@ function getDistanceDb(candidate, reference) {
 /**
  * Finds ticks that are counted as clicks, as when the phone is put on a hard table after the warm-up.
  *
- * A sound that repeats, and has only been heard during haptics, is a suspect, and haptics stop. If the sound comes
+ * A sound that repeats, and has only been heard during haptics, is a suspect, and ticks stop. If the sound comes
  * again without them, it is the pen's. If the dialling pauses first, the feedback is confirmed.
  */
 export function createFeedbackMonitor() {
