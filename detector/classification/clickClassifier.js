@@ -46,7 +46,11 @@ const MIN_SERIES_RISE_SHARE = 0.6;
 // A click is about as loud as the clicks before it. A vowel starts far below its consonant in this band.
 const MIN_SERIES_ISOLATION_DB = -7;
 
-function canJoinSeries({ envelope }, { sharpnessScore, isolationDb }) {
+function canJoinSeries(
+  { envelope },
+  { transientScore, sharpnessScore, isolationDb },
+) {
+  if (transientScore > 0) return true;
   return (
     sharpnessScore > 0 &&
     isolationDb > MIN_SERIES_ISOLATION_DB &&

@@ -191,3 +191,18 @@ describe("level", () => {
     ).toBe(true);
   });
 });
+
+test.each([-24, -20, -16, -12])(
+  "slow dialling under continuous speech of %i dBFS is exact or warned",
+  (peakDbfs) => {
+    const samples = mixSound(
+      renderEvenClicks({ clickCount: 20, intervalS: 0.5, durationS: 12 }),
+      renderSpeech({ durationS: 12, peakDbfs, seed: 2 }),
+      0,
+    );
+
+    const { clickCount, warnings } = runDetector(samples);
+
+    expect(clickCount === 20 || warnings.length > 0).toBe(true);
+  },
+);
