@@ -50,10 +50,10 @@ function canJoinSeries(
   { envelope },
   { transientScore, sharpnessScore, isolationDb },
 ) {
+  if (isolationDb <= MIN_SERIES_ISOLATION_DB) return false;
   if (transientScore > 0) return true;
   return (
     sharpnessScore > 0 &&
-    isolationDb > MIN_SERIES_ISOLATION_DB &&
     envelope.riseDb > MIN_SERIES_RISE_SHARE * envelope.signalToNoiseDb
   );
 }
