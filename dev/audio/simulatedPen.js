@@ -1,7 +1,4 @@
-import {
-  createClickTimes,
-  renderClickTrain,
-} from "../../test/support/audio/synthesis";
+import { renderEvenClicks } from "../../test/support/audio/detection";
 
 const SILENT_DBFS = -120;
 
@@ -13,9 +10,10 @@ export function renderDialling({
   peakDbfs,
   noiseDbfs = SILENT_DBFS,
 }) {
-  const clickTimesS = createClickTimes({ clickCount, intervalS, startS });
-  return renderClickTrain({
-    clickTimesS,
+  return renderEvenClicks({
+    clickCount,
+    intervalS,
+    startS,
     durationS: startS + clickCount * intervalS,
     peakDbfs,
     noiseDbfs,

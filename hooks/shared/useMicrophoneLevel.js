@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { clamp } from "../../detector/math";
 import { useRuntime } from "./useRuntime";
 
 const MIN_LEVEL_DBFS = -72;
@@ -14,7 +15,7 @@ export function useMicrophoneLevel(onLevel) {
       microphone.subscribeToLevel(({ peakDbfs }) => {
         const level =
           (peakDbfs - MIN_LEVEL_DBFS) / (MAX_LEVEL_DBFS - MIN_LEVEL_DBFS);
-        onLevel(Math.min(Math.max(level, 0), 1));
+        onLevel(clamp(level, 0, 1));
       }),
     [microphone, onLevel],
   );

@@ -10,12 +10,7 @@ export function splitFrames(samples, frameLength = FRAME_LENGTH) {
   );
 }
 
-/** Runs the app's detector over a recording, frame by frame and warm-up included. */
-export function detectClicks({ samples, sampleRate }, { config, penProfile }) {
-  const detector = createClickDetector({ config, sampleRate, penProfile });
-  const events = splitFrames(samples).flatMap((frame) =>
-    detector.processFrame(frame),
-  );
+export function summarizeEvents(events) {
   const clickTimesS = events
     .filter(({ type }) => type === "click")
     .map(({ timeS }) => timeS);
@@ -23,6 +18,14 @@ export function detectClicks({ samples, sampleRate }, { config, penProfile }) {
     .filter(({ type }) => type === "warning")
     .map(({ warning }) => warning);
   return { clickCount: clickTimesS.length, clickTimesS, warnings };
+}
+
+/** Runs the app's detector over a recording, frame by frame and warm-up included. */
+export function detectClicks({ samples, sampleRate }, { config, penProfile }) {
+  const detector = createClickDetector({ config, sampleRate, penProfile });
+  return summarizeEvents(
+    splitFrames(samples).flatMap((frame) => detector.processFrame(frame)),
+  );
 }
 
 /** Runs Learn my pen over a recording, and returns `{ penProfile }` or `{ failure }`. */

@@ -1,8 +1,5 @@
-import {
-  createClickTimes,
-  renderClickTrain,
-  renderNoise,
-} from "./audio/synthesis";
+import { renderEvenClicks } from "./audio/detection";
+import { renderNoise } from "./audio/synthesis";
 
 /** Renders enough of a quiet room for the detector to finish its warm-up. */
 export function renderWarmUp() {
@@ -11,6 +8,5 @@ export function renderWarmUp() {
 
 /** Renders steady dialling. `options` go to `renderClickTrain`. */
 export function renderClicks(clickCount, { intervalS = 0.2, ...options } = {}) {
-  const clickTimesS = createClickTimes({ clickCount, intervalS, startS: 0.1 });
-  return renderClickTrain({ clickTimesS, ...options });
+  return renderEvenClicks({ clickCount, intervalS, startS: 0.1, ...options });
 }

@@ -1,5 +1,6 @@
 import { createClickDetector } from "../../../detector/clickDetector";
 import { DETECTOR_CONFIGS, FRAME_LENGTH } from "../../../detector/config";
+import { summarizeEvents } from "../../../scripts/evaluate/detectClicks";
 import { createClickTimes, renderClickTrain, SAMPLE_RATE } from "./synthesis";
 
 /** Renders `clickCount` evenly spaced clicks. The other options are those of renderClickTrain. */
@@ -52,17 +53,9 @@ export function runDetector(
     }
   }
 
-  const clickTimesS = events
-    .filter(({ type }) => type === "click")
-    .map(({ timeS }) => timeS);
-  const warnings = events
-    .filter(({ type }) => type === "warning")
-    .map(({ warning }) => warning);
   return {
     events,
-    clickCount: clickTimesS.length,
-    clickTimesS,
-    warnings,
+    ...summarizeEvents(events),
     outputPermissions,
     level: detector.getLevel(),
   };
